@@ -1,0 +1,4 @@
+export interface HapticsService {
+  playSelection(): void;
+  playSuccess(): void;
+}

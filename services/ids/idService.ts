@@ -1,0 +1,3 @@
+export interface IdService {
+  createId(): string;
+}
