@@ -1,0 +1,14 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { appForegrounded, sessionStarted } from '@/store/lifecycle/lifecycleActions';
+import type { AppStartListening } from '@/store/types';
+
+import { refreshCalendar } from './calendarThunks';
+import { setCalendarVisibility } from './plannerSlice';
+
+export function registerPlannerListeners(startListening: AppStartListening): void {
+  startListening({
+    matcher: isAnyOf(sessionStarted, appForegrounded, setCalendarVisibility),
+    effect: (_action, { dispatch }) => dispatch(refreshCalendar()),
+  });
+}

@@ -1,0 +1,49 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface PlannerState {
+  /** Exclusions are stored, so that a calendar added to the device later is included. */
+  hiddenCalendarIds: string[];
+  isCalendarPromptDismissed: boolean;
+  /** Tasks before this day are no longer offered for carry-over. */
+  carryOverDeclinedOn: string | null;
+}
+
+const initialState: PlannerState = {
+  hiddenCalendarIds: [],
+  isCalendarPromptDismissed: false,
+  carryOverDeclinedOn: null,
+};
+
+export const plannerSlice = createSlice({
+  name: 'planner',
+  initialState,
+  reducers: {
+    setCalendarVisibility(
+      state,
+      action: PayloadAction<{ calendarId: string; isVisible: boolean }>,
+    ) {
+      const { calendarId, isVisible } = action.payload;
+      const otherIds = state.hiddenCalendarIds.filter((id) => id !== calendarId);
+      state.hiddenCalendarIds = isVisible ? otherIds : [...otherIds, calendarId];
+    },
+    dismissCalendarPrompt(state) {
+      state.isCalendarPromptDismissed = true;
+    },
+    declineCarryOver(state, action: PayloadAction<{ today: string }>) {
+      state.carryOverDeclinedOn = action.payload.today;
+    },
+  },
+  selectors: {
+    selectHiddenCalendarIds: (state) => state.hiddenCalendarIds,
+    selectIsCalendarPromptDismissed: (state) => state.isCalendarPromptDismissed,
+    selectCarryOverDeclinedOn: (state) => state.carryOverDeclinedOn,
+  },
+});
+
+export const { setCalendarVisibility, dismissCalendarPrompt, declineCarryOver } =
+  plannerSlice.actions;
+export const {
+  selectHiddenCalendarIds,
+  selectIsCalendarPromptDismissed,
+  selectCarryOverDeclinedOn,
+} = plannerSlice.selectors;
