@@ -1,0 +1,132 @@
+/**
+ * What lies between a token and its predecessor. People add and drop a `soft` separator (a space,
+ * a hyphen, the full stop of an initial) inside a name. A `hard` one ends a phrase.
+ */
+export type Separator = 'none' | 'soft' | 'hard';
+
+export interface Token {
+  /** Lower case without accents: "Müller" gives "muller". */
+  key: string;
+  /** As `key`, with the conventional digraphs: "Müller" gives "mueller". */
+  digraphKey: string;
+  /** Offsets into the original text, whose length normalisation would change. */
+  start: number;
+  end: number;
+  separator: Separator;
+}
+
+// Thai, Lao, Myanmar, Khmer, Hangul, kana and Han attach names to the neighbouring words, so each
+// of their characters is a token.
+const UNSPACED_CHARACTER =
+  '[\\u0E01-\\u0EFF\\u1000-\\u109F\\u1100-\\u11FF\\u1780-\\u17FF\\u3005\\u3041-\\u30FA\\u30FC' +
+  '\\u3400-\\u9FFF\\uAC00-\\uD7AF\\uF900-\\uFAFF\\uFF66-\\uFF9F\\u{20000}-\\u{323AF}]';
+// Combining marks, the soft hyphen, and zero-width joiners and direction marks.
+const MODIFIERS = '\\p{M}\\u00AD\\u200C-\\u200F\\u2060\\uFEFF';
+
+// A change of case or from letters to digits starts a token: "NorthwindSPA2026" has three.
+const TOKEN_PATTERN = new RegExp(
+  [
+    // Fast path: plain ASCII words skip the Unicode property tests.
+    '[A-Za-z][a-z]+(?![a-z\\u0080-\\u{10FFFF}])',
+    `(?:\\p{Lu}[${MODIFIERS}]*)?\\p{Ll}[\\p{Ll}${MODIFIERS}]*`,
+    `(?:\\p{Lu}[${MODIFIERS}]*(?![\\p{Ll}${MODIFIERS}]))+`,
+    '\\p{Nd}+',
+    '[&+＆]',
+    `${UNSPACED_CHARACTER}\\p{M}*`,
+    `(?:(?!${UNSPACED_CHARACTER})\\p{Lo}[${MODIFIERS}]*)+`,
+  ].join('|'),
+  'gu',
+);
+
+const NON_ASCII_PATTERN = /[^ -~]/;
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
+// Accents, Hebrew and Arabic vowel points, variation selectors and invisible characters.
+const IGNORED_CHARACTER_PATTERN =
+  /[\u0300-\u036F]|[\u0591-\u05C7]|[\u064B-\u065F]|[\uFE00-\uFE0F]|\p{Cf}/gu;
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Readonly<Record<string, string>> = {
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ŧ: 't',
+  ŋ: 'n',
+  ə: 'e',
+  ς: 'σ',
+};
+const DIGRAPHS: Readonly<Record<string, string>> = {
+  ä: 'ae',
+  ö: 'oe',
+  ü: 'ue',
+  ø: 'oe',
+  å: 'aa',
+  đ: 'dj',
+};
+
+const SOFT_SEPARATOR_PATTERN = /^(?:[\s\p{Pd}\p{Cf}_\u2212]+|[./·・*'’‘ʼ`´])$/u;
+const APOSTROPHE_PATTERN = /^['’‘ʼ`´]$/;
+const CONTRACTION_ENDINGS = new Set(['ll', 'd', 'm', 're', 've', 't']);
+const CONJUNCTION_SYMBOLS = new Set(['&', '+', '＆']);
+
+function replaceLetters(word: string, replacements: Readonly<Record<string, string>>): string {
+  return word.replace(/[^ -~]/g, (letter) => replacements[letter] ?? letter);
+}
+
+function foldWord(lowerCaseWord: string): string {
+  // The round trip through upper case expands ß and ligatures, and gives ı its dot.
+  const unaccentedWord = lowerCaseWord
+    .toUpperCase()
+    .toLowerCase()
+    .replace(FULL_WIDTH_PATTERN, (character) =>
+      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
+    )
+    .normalize('NFD')
+    .replace(IGNORED_CHARACTER_PATTERN, '');
+  return replaceLetters(unaccentedWord, BASE_LETTERS);
+}
+
+function classifySeparator(gap: string, previousKey: string, key: string): Separator {
+  if (gap === ' ') return 'soft';
+  if (gap === '') return 'none';
+  // "J. P. Morgan" is one name, while "north. Wind" spans two sentences.
+  if (gap === '. ') return previousKey.length === 1 ? 'soft' : 'hard';
+  // "she'll" must not match Shell.
+  if (CONTRACTION_ENDINGS.has(key) && APOSTROPHE_PATTERN.test(gap)) return 'hard';
+  return SOFT_SEPARATOR_PATTERN.test(gap) ? 'soft' : 'hard';
+}
+
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  let previousToken: Token | undefined;
+
+  for (const match of text.matchAll(TOKEN_PATTERN)) {
+    const word = CONJUNCTION_SYMBOLS.has(match[0]) ? 'and' : match[0].toLowerCase();
+    const isAscii = !NON_ASCII_PATTERN.test(word);
+    const key = isAscii ? word : foldWord(word);
+    const digraphWord = isAscii ? word : replaceLetters(word.normalize('NFC'), DIGRAPHS);
+    previousToken = {
+      key,
+      digraphKey: digraphWord === word ? key : foldWord(digraphWord),
+      start: match.index,
+      end: match.index + match[0].length,
+      separator: previousToken
+        ? classifySeparator(text.slice(previousToken.end, match.index), previousToken.key, key)
+        : 'hard',
+    };
+    tokens.push(previousToken);
+  }
+  return tokens;
+}
+
+/** Equal for names that differ only in case, accents, spacing or punctuation. */
+export function getNameKey(name: string): string {
+  return tokenizeText(name)
+    .map((token) => token.key)
+    .join('');
+}
