@@ -1,0 +1,67 @@
+import { MAX_CLIENT_COUNT } from '@/domain/limits';
+import { getNextCodeName, reassignDuplicateCodeNames } from '@/domain/privacy/codeNames';
+import {
+  findEntryByName,
+  getFormerNames,
+  getNameError,
+  type NameError,
+  normalizeName,
+} from '@/domain/privacy/listedNames';
+import type { Client } from '@/domain/privacy/schemas';
+import { createRecord, saveRecord } from '@/store/records/recordActions';
+import { selectRecord, selectRecordsIncludingHidden } from '@/store/records/recordSelectors';
+import type { AppThunk } from '@/store/types';
+
+export type AddClientError = NameError | 'clientLimit';
+export type AddClientResult =
+  { client: Client; error: null } | { client: null; error: AddClientError };
+
+/** Returns the existing client when `name` is already listed. */
+export function addClient(name: string, aliases: string[] = []): AppThunk<AddClientResult> {
+  return (dispatch, getState, { ids }) => {
+    const clients = selectRecordsIncludingHidden(getState(), 'clients');
+    const existingClient = findEntryByName(clients, name);
+    if (existingClient) return { client: existingClient, error: null };
+
+    const error = clients.length >= MAX_CLIENT_COUNT ? 'clientLimit' : getNameError(name, []);
+    if (error) return { client: null, error };
+
+    const client: Client = {
+      id: ids.createId(),
+      name: normalizeName(name),
+      codeName: getNextCodeName('Client', new Set(clients.map(({ codeName }) => codeName))),
+      aliases,
+      formerNames: [],
+    };
+    dispatch(createRecord('clients', client));
+    return { client, error: null };
+  };
+}
+
+/** Keeps the previous name protected, because older tasks and diaries still contain it. */
+export function renameEntry(
+  collection: 'clients' | 'sponsors',
+  id: string,
+  newName: string,
+): AppThunk {
+  return (dispatch, getState) => {
+    const entry = selectRecord(getState(), collection, id);
+    if (!entry) return;
+
+    const name = normalizeName(newName);
+    dispatch(saveRecord(collection, id, { name, formerNames: getFormerNames(entry, name) }));
+  };
+}
+
+export function resolveCodeNameConflicts(): AppThunk {
+  return (dispatch, getState) => {
+    const clients = selectRecordsIncludingHidden(getState(), 'clients');
+    for (const { id, codeName } of reassignDuplicateCodeNames('Client', clients)) {
+      dispatch(saveRecord('clients', id, { codeName }));
+    }
+    const sponsors = selectRecordsIncludingHidden(getState(), 'sponsors');
+    for (const { id, codeName } of reassignDuplicateCodeNames('Person', sponsors)) {
+      dispatch(saveRecord('sponsors', id, { codeName }));
+    }
+  };
+}
