@@ -46,3 +46,7 @@ export function getInitialCheckInInputs(
   if (savedCheckIn) return mapFactors((factor) => savedCheckIn[factor]);
   return { ...DEFAULT_INPUTS, sleepHours: dayCheckIns[0]?.sleepHours ?? DEFAULT_INPUTS.sleepHours };
 }
+
+function isAtOrAfter(time: string, startTime: string): boolean {
+  return getMinutesSinceDayStart(time) >= getMinutesSinceDayStart(startTime);
+}

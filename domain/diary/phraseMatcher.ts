@@ -3,12 +3,13 @@
  *
  * A pattern is a space-separated list of terms. A term lists alternative words with `|`, and the
  * term `...` skips up to MAX_GAP_WORD_COUNT words: `closed|signed ... deal` matches "closed the
- * Pellingrove deal". Patterns are indexed by first word, so the cost grows with the text's length
+ * Northwind deal". Patterns are indexed by first word, so the cost grows with the text's length
  * and not with the number of patterns.
  */
 
 const GAP_TERM = '...';
 const MAX_GAP_WORD_COUNT = 4;
+const SENTENCE_END = '¶';
 
 type Term = ReadonlySet<string> | typeof GAP_TERM;
 
@@ -21,10 +22,16 @@ export interface PhraseMatch {
   endIndex: number;
 }
 
-/** Lower-cases `text` and drops punctuation and apostrophes, which recognizers emit unreliably. */
+/**
+ * Lower-cases `text` and drops apostrophes and punctuation, which recognizers emit unreliably.
+ * The end of a sentence stays as a word of its own, which no pattern spans.
+ */
 export function splitIntoWords(text: string): string[] {
-  const normalizedText = text.toLowerCase().replace(/['’‘`]/g, '');
-  return normalizedText.match(/[a-z0-9à-ÿ]+/g) ?? [];
+  const normalizedText = text
+    .toLowerCase()
+    .replace(/['’‘`]/g, '')
+    .replace(/[.?!]\s|\n/g, SENTENCE_END);
+  return normalizedText.match(/[a-z0-9à-ÿ]+|¶/g) ?? [];
 }
 
 export function createPhraseIndex(patterns: readonly string[]): PhraseIndex {
@@ -68,6 +75,7 @@ function matchTerms(
   for (let skipCount = 0; skipCount <= MAX_GAP_WORD_COUNT; skipCount += 1) {
     const endIndex = matchTerms(words, wordIndex + skipCount, terms, termIndex + 1);
     if (endIndex !== null) return endIndex;
+    if (words[wordIndex + skipCount] === SENTENCE_END) break;
   }
   return null;
 }

@@ -26,7 +26,7 @@ export function runRecognitionSession(
   language: string,
   { contextualStrings, onTextChange, stopSignal }: DictationOptions,
 ): Promise<SessionResult> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     let recognizedText = EMPTY_RECOGNIZED_TEXT;
     let errorCode: SessionResult['errorCode'] = null;
     let endTimer: ReturnType<typeof setTimeout> | undefined;
@@ -64,16 +64,25 @@ export function runRecognitionSession(
     }
 
     stopSignal.addEventListener('abort', stopSession);
-    // `recordingOptions` is omitted, so that no audio is written to disk.
-    ExpoSpeechRecognitionModule.start({
-      lang: language,
-      requiresOnDeviceRecognition: true,
-      continuous: true,
-      interimResults: true,
-      addsPunctuation: true,
-      maxAlternatives: 1,
-      iosTaskHint: 'dictation',
-      contextualStrings: contextualStrings.slice(0, MAX_CONTEXTUAL_STRING_COUNT),
-    });
+    try {
+      startNativeSession(language, contextualStrings);
+    } catch (error) {
+      reject(error);
+      finishSession();
+    }
+  });
+}
+
+function startNativeSession(language: string, contextualStrings: readonly string[]): void {
+  // `recordingOptions` is omitted, so that no audio is written to disk.
+  ExpoSpeechRecognitionModule.start({
+    lang: language,
+    requiresOnDeviceRecognition: true,
+    continuous: true,
+    interimResults: true,
+    addsPunctuation: true,
+    maxAlternatives: 1,
+    iosTaskHint: 'dictation',
+    contextualStrings: contextualStrings.slice(0, MAX_CONTEXTUAL_STRING_COUNT),
   });
 }

@@ -72,7 +72,7 @@ export const WIN_CUES: TopicCues = {
     'smoking gun',
     'saved|saving ... client|them|deal|million|thousand|fortune|grand',
     `landed|secured|closed|signed|sold|sealed ... ${BUSINESS}`,
-    `we|i got the ... ${BUSINESS}`,
+    `we|i|actually|just got the ... ${BUSINESS}`,
     'brought in ... client|work|business|matter',
     `got|secured|obtained|granted ... ${RULING}`,
     `finished|completed|delivered|submitted|shipped|cleared ... ${DELIVERABLE}`,
