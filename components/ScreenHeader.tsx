@@ -1,0 +1,68 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { HStack } from '@/components/HStack';
+import { IconButton } from '@/components/IconButton';
+import { VStack } from '@/components/VStack';
+import { translate } from '@/i18n/translate';
+import { sizes, spacing } from '@/theme/spacing';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** `back` for a pushed screen, `close` for a modal. Omit it for a tab or a root screen. */
+  leading?: 'back' | 'close';
+  /** Defaults to the navigator's `goBack`. */
+  onLeadingPress?: () => void;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  onLeadingPress,
+  actions,
+}: ScreenHeaderProps): ReactElement | null {
+  // Undefined outside a navigator, where `useNavigation` would throw.
+  const navigation = use(NavigationContext);
+
+  if (title === undefined && leading === undefined && actions === undefined) {
+    return null;
+  }
+  return (
+    <HStack gap="sm" style={styles.header}>
+      {leading && (
+        <IconButton
+          icon={leading === 'back' ? 'chevron-back' : 'close'}
+          variant="filled"
+          accessibilityLabel={translate(`common.${leading}`)}
+          onPress={onLeadingPress ?? (() => navigation?.goBack())}
+        />
+      )}
+      <VStack gap="none" flex>
+        {title !== undefined && (
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText variant="caption" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </VStack>
+      {actions ? <HStack>{actions}</HStack> : null}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget + 2 * spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});
