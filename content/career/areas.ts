@@ -1,5 +1,59 @@
-export const PRACTICE_AREAS: readonly string[] = ['Corporate and M&A','Private equity','Venture capital','Banking and finance','Capital markets','Funds','Restructuring','Litigation','Arbitration','Investigations','Competition','Financial regulation','Tax','Employment and pensions','Real estate','Construction','Energy and infrastructure','Intellectual property','Technology and data','Commercial','Insurance','Life sciences','Public law','Trade and sanctions','Private client','Family'];
+export const PRACTICE_AREAS: readonly string[] = [
+  'Corporate and M&A',
+  'Private equity',
+  'Venture capital',
+  'Banking and finance',
+  'Capital markets',
+  'Funds',
+  'Restructuring',
+  'Litigation',
+  'Arbitration',
+  'Investigations',
+  'Competition',
+  'Financial regulation',
+  'Tax',
+  'Employment and pensions',
+  'Real estate',
+  'Construction',
+  'Energy and infrastructure',
+  'Intellectual property',
+  'Technology and data',
+  'Commercial',
+  'Insurance',
+  'Life sciences',
+  'Public law',
+  'Trade and sanctions',
+  'Private client',
+  'Family',
+];
 
-export const FUNCTION_FOCUS_AREAS: readonly string[] = ['Strategy','Deals and due diligence','Merger integration','Operations','Supply chain and procurement','Restructuring','People and organisation','Marketing, sales and pricing','Technology','Data and AI','Cyber security','Finance transformation','Risk and regulation','Sustainability'];
+export const FUNCTION_FOCUS_AREAS: readonly string[] = [
+  'Strategy',
+  'Deals and due diligence',
+  'Merger integration',
+  'Operations',
+  'Supply chain and procurement',
+  'Restructuring',
+  'People and organisation',
+  'Marketing, sales and pricing',
+  'Technology',
+  'Data and AI',
+  'Cyber security',
+  'Finance transformation',
+  'Risk and regulation',
+  'Sustainability',
+];
 
-export const INDUSTRY_FOCUS_AREAS: readonly string[] = ['Banking','Insurance','Private equity','Health','Consumer and retail','Automotive','Industrials','Energy','Technology, media and telecoms','Transport','Public sector'];
+export const INDUSTRY_FOCUS_AREAS: readonly string[] = [
+  'Banking',
+  'Insurance',
+  'Private equity',
+  'Health',
+  'Consumer and retail',
+  'Automotive',
+  'Industrials',
+  'Energy',
+  'Technology, media and telecoms',
+  'Transport',
+  'Public sector',
+];

@@ -19,15 +19,44 @@ const LAW_PARTNER_LEVEL_ID = 'law-partner';
 /** Levels in ascending order. Level ids are stored in profiles and plans, so they never change. */
 const LEVELS_BY_LADDER: Record<LadderId, readonly LevelDefinition[]> = {
   law: [
-    { id: 'law-trainee', label: 'Trainee', labelByCountry: { GB: 'Trainee solicitor', US: 'Law clerk', DE: 'Referendar/in' }, hint: 'Before admission' },
+    {
+      id: 'law-trainee',
+      label: 'Trainee',
+      labelByCountry: { GB: 'Trainee solicitor', US: 'Law clerk', DE: 'Referendar/in' },
+      hint: 'Before admission',
+    },
     { id: 'law-associate', label: 'Associate', hint: 'Up to about 4 years qualified' },
-    { id: 'law-senior-associate', label: 'Senior associate', labelByCountry: { DE: 'Senior Associate' }, hint: 'Also managing associate' },
-    { id: 'law-counsel', label: 'Counsel', hint: 'Also legal director or of counsel', isOptional: true },
-    { id: LAW_PARTNER_LEVEL_ID, label: 'Partner', labelByCountry: { US: 'Partner (non-equity)', DE: 'Salary Partner' }, hint: 'Salaried or fixed share' },
-    { id: 'law-equity-partner', label: 'Equity partner', labelByCountry: { DE: 'Equity Partner' }, hint: 'Shares in the profits' },
+    {
+      id: 'law-senior-associate',
+      label: 'Senior associate',
+      labelByCountry: { DE: 'Senior Associate' },
+      hint: 'Also managing associate',
+    },
+    {
+      id: 'law-counsel',
+      label: 'Counsel',
+      hint: 'Also legal director or of counsel',
+      isOptional: true,
+    },
+    {
+      id: LAW_PARTNER_LEVEL_ID,
+      label: 'Partner',
+      labelByCountry: { US: 'Partner (non-equity)', DE: 'Salary Partner' },
+      hint: 'Salaried or fixed share',
+    },
+    {
+      id: 'law-equity-partner',
+      label: 'Equity partner',
+      labelByCountry: { DE: 'Equity Partner' },
+      hint: 'Shares in the profits',
+    },
   ],
   mbb: [
-    { id: 'mbb-analyst', label: 'Analyst', hint: 'Business Analyst, Fellow, BCG Associate or Associate Consultant' },
+    {
+      id: 'mbb-analyst',
+      label: 'Analyst',
+      hint: 'Business Analyst, Fellow, BCG Associate or Associate Consultant',
+    },
     { id: 'mbb-consultant', label: 'Consultant', hint: 'Associate at McKinsey' },
     { id: 'mbb-manager', label: 'Manager', hint: 'Engagement Manager or Project Leader' },
     { id: 'mbb-principal', label: 'Principal', hint: 'Also Associate Partner' },
@@ -35,10 +64,19 @@ const LEVELS_BY_LADDER: Record<LadderId, readonly LevelDefinition[]> = {
   ],
   big4: [
     { id: 'big4-consultant', label: 'Consultant', hint: 'Also analyst, associate or staff' },
-    { id: 'big4-senior-consultant', label: 'Senior consultant', hint: 'Also senior associate or assistant manager' },
+    {
+      id: 'big4-senior-consultant',
+      label: 'Senior consultant',
+      hint: 'Also senior associate or assistant manager',
+    },
     { id: 'big4-manager', label: 'Manager', hint: 'After about 4 to 6 years' },
     { id: 'big4-senior-manager', label: 'Senior manager', hint: 'After about 6 to 10 years' },
-    { id: 'big4-director', label: 'Director', labelByCountry: { US: 'Managing director' }, hint: 'Also executive director' },
+    {
+      id: 'big4-director',
+      label: 'Director',
+      labelByCountry: { US: 'Managing director' },
+      hint: 'Also executive director',
+    },
     { id: 'big4-partner', label: 'Partner', hint: 'Also principal in the US' },
   ],
   other: [
@@ -53,7 +91,10 @@ const LEVELS_BY_LADDER: Record<LadderId, readonly LevelDefinition[]> = {
 
 const LADDERS = Object.values(LEVELS_BY_LADDER);
 
-function localizeLevel({ id, label, labelByCountry, hint }: LevelDefinition, country: string): Level {
+function localizeLevel(
+  { id, label, labelByCountry, hint }: LevelDefinition,
+  country: string,
+): Level {
   return { id, label: labelByCountry?.[country] ?? label, hint };
 }
 
@@ -63,7 +104,10 @@ function getHigherLevels(levelId: string): LevelDefinition[] {
   return ladder.slice(ladder.findIndex((level) => level.id === levelId) + 1);
 }
 
-export function getLadderId(profile: { profession: 'lawyer' | 'consultant'; ladder: Exclude<LadderId, 'law'> | null }): LadderId {
+export function getLadderId(profile: {
+  profession: 'lawyer' | 'consultant';
+  ladder: Exclude<LadderId, 'law'> | null;
+}): LadderId {
   return profile.profession === 'lawyer' ? 'law' : (profile.ladder ?? 'other');
 }
 
@@ -89,7 +133,9 @@ export function getLevelLabel(levelId: string, country: string): string {
 /** Partner for a lawyer below partner, otherwise the next level. Null for the top level. */
 export function getDefaultTargetLevelId(currentLevelId: string): string | null {
   const higherLevelIds = getHigherLevels(currentLevelId).map((level) => level.id);
-  return higherLevelIds.includes(LAW_PARTNER_LEVEL_ID) ? LAW_PARTNER_LEVEL_ID : (higherLevelIds[0] ?? null);
+  return higherLevelIds.includes(LAW_PARTNER_LEVEL_ID)
+    ? LAW_PARTNER_LEVEL_ID
+    : (higherLevelIds[0] ?? null);
 }
 
 /** True when both levels are on one ladder and `targetLevelId` is the higher. */

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import { skillRatingSchema } from './schemas';
+
 // Tests validate the bundled content against these schemas. Production code imports only the
 // types, so that validation adds nothing to launch time.
 
@@ -8,20 +10,24 @@ const MAX_SMALLER_FORM_MINUTES = 10;
 const contentIdSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 const titleSchema = z.string().min(3).max(70);
 const sentenceSchema = z.string().min(20).max(200);
-const skillLevelSchema = z.number().int().min(1).max(5);
 const minutesSchema = z.number().int().min(5).max(90).multipleOf(5);
 
-export const catalogStepSchema = z.object({
-  text: sentenceSchema,
-  minutes: minutesSchema,
-  deepWork: z.boolean(),
-  rationale: sentenceSchema,
-  /** The name of the skill that the step builds. Null for a generic step. */
-  skill: titleSchema.nullable(),
-  smaller: z.object({ text: sentenceSchema, minutes: minutesSchema.max(MAX_SMALLER_FORM_MINUTES) }),
-  /** `text` has a `{task}` placeholder for the title of an already planned task. */
-  embedded: z.object({ text: sentenceSchema.includes('{task}'), minutes: minutesSchema }),
-}).refine((step) => step.smaller.minutes < step.minutes, 'smaller.minutes must be below minutes');
+export const catalogStepSchema = z
+  .object({
+    text: sentenceSchema,
+    minutes: minutesSchema,
+    deepWork: z.boolean(),
+    rationale: sentenceSchema,
+    /** The name of the skill that the step builds. */
+    skill: titleSchema,
+    smaller: z.object({
+      text: sentenceSchema,
+      minutes: minutesSchema.max(MAX_SMALLER_FORM_MINUTES),
+    }),
+    /** `text` has a `{task}` placeholder for the title of an already planned task. */
+    embedded: z.object({ text: sentenceSchema.includes('{task}'), minutes: minutesSchema }),
+  })
+  .refine((step) => step.smaller.minutes < step.minutes, 'smaller.minutes must be below minutes');
 
 export const milestoneTemplateSchema = z.object({
   id: contentIdSchema,
@@ -39,8 +45,8 @@ export const skillDefinitionSchema = z.object({
 const skillRequirementSchema = z.object({
   skill: skillDefinitionSchema,
   /** The usual rating at the start of the transition. It applies until the user rates the skill. */
-  typical: skillLevelSchema,
-  required: skillLevelSchema,
+  typical: skillRatingSchema,
+  required: skillRatingSchema,
 });
 
 export const planTemplateSchema = z.object({
