@@ -1,5 +1,3 @@
-import { compareStrings } from '@/domain/text/compareStrings';
-
 import type { DayEvent } from './calendarEvents';
 import { allocateDeepWork, type FocusHours, getFocusIntervals } from './focusHours';
 import {
@@ -17,6 +15,7 @@ export type AgendaItem =
   | { kind: 'focusHours'; key: string; interval: Interval; freeMinutes: number };
 
 export interface AgendaInputs {
+  /** Earlier tasks have priority for the focus hours. */
   tasks: readonly Task[];
   events: readonly DayEvent[];
   focusHours: FocusHours;
@@ -34,10 +33,6 @@ function getStartMinute(item: AgendaItem): number {
     case 'focusHours':
       return item.interval.start;
   }
-}
-
-function compareByCreation(left: Task, right: Task): number {
-  return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
 }
 
 function buildTaskItem(task: Task, intervals: Interval[]): AgendaItem {
@@ -58,13 +53,12 @@ function buildFocusHoursItem(interval: Interval, usedIntervals: readonly Interva
 
 /** Lists all-day events and tasks without a time first, then everything else by start time. */
 export function buildAgenda({ tasks, events, focusHours }: AgendaInputs): AgendaItem[] {
-  const sortedTasks = [...tasks].sort(compareByCreation);
   const focusIntervals = getFocusIntervals(focusHours);
   const busyIntervals = events.flatMap(({ interval, isBusy }) =>
     interval && isBusy ? [interval] : [],
   );
   const allocations = allocateDeepWork(
-    sortedTasks.filter((task) => task.deepWork),
+    tasks.filter((task) => task.deepWork),
     subtractIntervals(focusIntervals, busyIntervals),
   );
   const usedIntervals = [...busyIntervals, ...allocations.flatMap(({ intervals }) => intervals)];
@@ -74,7 +68,7 @@ export function buildAgenda({ tasks, events, focusHours }: AgendaInputs): Agenda
     ...focusIntervals.map((interval) => buildFocusHoursItem(interval, usedIntervals)),
     ...events.map((event) => buildEventItem(event, focusIntervals)),
     ...allocations.map(({ task, intervals }) => buildTaskItem(task, intervals)),
-    ...sortedTasks.filter((task) => !task.deepWork).map((task) => buildTaskItem(task, [])),
+    ...tasks.filter((task) => !task.deepWork).map((task) => buildTaskItem(task, [])),
   ];
   return items.sort((left, right) => getStartMinute(left) - getStartMinute(right));
 }

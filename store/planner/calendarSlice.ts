@@ -53,6 +53,7 @@ export const calendarSlice = createSlice({
     selectCalendarDaysByDate: (state) => state.daysByDate,
     selectCalendarDay: (state, day: string): CalendarDay | undefined => state.daysByDate[day],
     selectHasCalendarReadFailed: (state) => state.hasReadFailed,
+    selectIsCalendarReadable: (state) => state.permission === 'granted' && !state.hasReadFailed,
   },
 });
 
@@ -64,4 +65,5 @@ export const {
   selectCalendarDaysByDate,
   selectCalendarDay,
   selectHasCalendarReadFailed,
+  selectIsCalendarReadable,
 } = calendarSlice.selectors;

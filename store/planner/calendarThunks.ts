@@ -3,6 +3,7 @@ import { addDays, DAYS_PER_WEEK, getWeekStart, listDays } from '@/domain/time/da
 import type { DeviceCalendar } from '@/services/calendar/calendarService';
 import { getToday } from '@/services/clock/clockService';
 import type { PermissionState } from '@/services/permissionState';
+import { createRecord } from '@/store/records/recordActions';
 import type { AppThunk } from '@/store/types';
 
 import {
@@ -64,11 +65,12 @@ export function refreshCalendar(): AppThunk<Promise<void>> {
   };
 }
 
-export function loadCalendarWeeks(weekStart: string, weekCount: number): AppThunk<Promise<void>> {
+/** Loads the week that contains `day`. */
+export function loadCalendarWeek(day: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     try {
       const calendars = selectDeviceCalendars(getState());
-      const daysByDate = await dispatch(readCalendarWeeks(calendars, weekStart, weekCount));
+      const daysByDate = await dispatch(readCalendarWeeks(calendars, getWeekStart(day), 1));
       dispatch(calendarDaysLoaded(daysByDate));
     } catch {
       dispatch(calendarReadFailed());
@@ -83,4 +85,9 @@ export function requestCalendarPermission(): AppThunk<Promise<PermissionState>> 
     await dispatch(refreshCalendar());
     return permission;
   };
+}
+
+/** Null `minutes` restores the calendar's figure. */
+export function setManualMeetingMinutes(day: string, minutes: number | null): AppThunk {
+  return createRecord('meetingOverrides', { id: day, day, minutes });
 }

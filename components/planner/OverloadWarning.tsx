@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { useToday } from '@/context/ClockContext';
+import { addTaskMinutes, type DayLoad } from '@/domain/planner/dayLoad';
+import { detectOverload, type Overload, OVERLOAD_DAY_COUNT } from '@/domain/planner/overload';
+import type { Task } from '@/domain/planner/schemas';
+import { getWeekStart } from '@/domain/time/days';
+import { useDayLoads } from '@/hooks/planner/useDayLoads';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatDay, formatDuration, formatRelativeDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+
+function formatTitle({ isWeekOverloaded, dayLoad }: Overload): string {
+  if (isWeekOverloaded) return translate('planner.overload.weekTitle');
+  return translate(dayLoad.level === 'red' ? 'planner.level.red' : 'planner.level.amber');
+}
+
+function formatMessage({ isWeekOverloaded, amberDayCount, dayLoad }: Overload): string {
+  const weekSentence = translate('planner.overload.weekMessage', { dayCount: amberDayCount });
+  const daySentence = translate('planner.overload.dayMessage', {
+    weekday: formatDay(dayLoad.day, 'weekday'),
+    planned: formatDuration(dayLoad.plannedMinutes),
+    capacity: formatDuration(dayLoad.capacityMinutes),
+  });
+  if (!isWeekOverloaded) return daySentence;
+  return dayLoad.level === 'normal' ? weekSentence : `${weekSentence} ${daySentence}`;
+}
+
+function formatSuggestion({ day, freeMinutes }: DayLoad, today: string): string {
+  return translate('planner.overload.chooseLightestDay', {
+    day: formatRelativeDay(day, today),
+    free: formatDuration(freeMinutes),
+  });
+}
+
+interface OverloadWarningProps {
+  day: string;
+  addedMinutes: number;
+  /** The saved version of a task being edited, which `addedMinutes` replaces. */
+  replacedTask?: Pick<Task, 'day' | 'minutes'> | null;
+  onSelectDay: (day: string) => void;
+}
+
+/** Renders nothing when `addedMinutes` fit both `day` and its week. */
+export function OverloadWarning({
+  day,
+  addedMinutes,
+  replacedTask,
+  onSelectDay,
+}: OverloadWarningProps): ReactElement | null {
+  const today = useToday();
+  const savedLoads = useDayLoads(getWeekStart(day), OVERLOAD_DAY_COUNT);
+  const loads = replacedTask
+    ? addTaskMinutes(savedLoads, replacedTask.day, -replacedTask.minutes)
+    : savedLoads;
+  const overload = detectOverload({ loads, day, addedMinutes, today });
+  useAnnouncement(overload && formatTitle(overload));
+  if (!overload) return null;
+
+  const { lightestDayLoad } = overload;
+  const actionProps = lightestDayLoad && {
+    actionLabel: formatSuggestion(lightestDayLoad, today),
+    onAction: () => onSelectDay(lightestDayLoad.day),
+  };
+  return (
+    <Banner title={formatTitle(overload)} message={formatMessage(overload)} {...actionProps} />
+  );
+}
