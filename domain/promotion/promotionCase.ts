@@ -1,0 +1,123 @@
+import type { Milestone, PlanReview, SkillGap } from '@/domain/career/schemas';
+import { compareStrings } from '@/domain/text/compareStrings';
+import type { Win } from '@/domain/tools/schemas';
+
+import { groupEvidence, resolveSkillIds } from './evidence';
+
+/** Both days are inclusive. */
+export interface CasePeriod {
+  firstDay: string;
+  lastDay: string;
+}
+
+/** Check-ins, diaries, scores and review notes are absent, so no wellbeing data can reach a case. */
+export interface CaseSource {
+  period: CasePeriod;
+  /** Oldest first. */
+  wins: readonly Win[];
+  milestones: readonly Milestone[];
+  planSkillGaps: readonly SkillGap[];
+  skillIdMap: ReadonlyMap<string, string>;
+  reviews: readonly Pick<PlanReview, 'date' | 'skillRatings'>[];
+  includesUntaggedWins: boolean;
+}
+
+/** A win with its position in the document, counted from 1. */
+export interface NumberedWin {
+  number: number;
+  win: Win;
+}
+
+export interface CaseCriterion {
+  skill: string;
+  startRating: number;
+  endRating: number;
+  requiredRating: number;
+  /** The wins whose first tag is this skill. Each win is printed once. */
+  wins: NumberedWin[];
+  /** Numbers of the wins that have this skill as a further tag. */
+  crossReferences: number[];
+}
+
+export interface PromotionCase {
+  period: CasePeriod;
+  milestones: { title: string; criterion: string; completedOn: string }[];
+  criteria: CaseCriterion[];
+  untaggedWins: NumberedWin[];
+  winCount: number;
+}
+
+export function countEvidence({ wins, crossReferences }: CaseCriterion): number {
+  return wins.length + crossReferences.length;
+}
+
+function isInPeriod(day: string, { firstDay, lastDay }: CasePeriod): boolean {
+  return day >= firstDay && day <= lastDay;
+}
+
+function listCompletedMilestones({ milestones, period }: CaseSource): PromotionCase['milestones'] {
+  return milestones
+    .flatMap(({ title, criterion, status, completedOn }) =>
+      status === 'done' && completedOn && isInPeriod(completedOn, period)
+        ? { title, criterion, completedOn }
+        : [],
+    )
+    .sort((left, right) => compareStrings(left.completedOn, right.completedOn));
+}
+
+/** The rating on a day is the one that the next review started from, or else the current one. */
+function getSkillMovement(
+  skillGap: SkillGap,
+  { reviews, period }: CaseSource,
+): Pick<CaseCriterion, 'startRating' | 'endRating'> {
+  const ratings = reviews
+    .flatMap(({ date, skillRatings }) =>
+      skillRatings
+        .filter(({ skillGapId }) => skillGapId === skillGap.id)
+        .map(({ previous }) => ({ date, previous })),
+    )
+    .sort((left, right) => compareStrings(left.date, right.date));
+
+  return {
+    startRating: ratings.find(({ date }) => date >= period.firstDay)?.previous ?? skillGap.current,
+    endRating: ratings.find(({ date }) => date > period.lastDay)?.previous ?? skillGap.current,
+  };
+}
+
+export function buildPromotionCase(source: CaseSource): PromotionCase {
+  const { period, planSkillGaps, skillIdMap } = source;
+  const periodWins = source.wins.filter(({ date }) => isInPeriod(date, period));
+  const evidence = groupEvidence(periodWins, planSkillGaps, skillIdMap);
+  const untaggedWins = source.includesUntaggedWins ? evidence.untaggedWins : [];
+
+  const firstSkillIdByWin = new Map(
+    periodWins.map((win) => [
+      win,
+      resolveSkillIds(win, skillIdMap).find((id) => skillIdMap.has(id)),
+    ]),
+  );
+  const groups = evidence.skills.map(({ skillGap, wins }) => ({
+    skillGap,
+    printedWins: wins.filter((win) => firstSkillIdByWin.get(win) === skillGap.id),
+    referencedWins: wins.filter((win) => firstSkillIdByWin.get(win) !== skillGap.id),
+  }));
+
+  const orderedWins = [...groups.flatMap(({ printedWins }) => printedWins), ...untaggedWins];
+  const numberByWin = new Map(orderedWins.map((win, index) => [win, index + 1]));
+  const getWinNumber = (win: Win): number => numberByWin.get(win) ?? 0;
+  const addWinNumber = (win: Win): NumberedWin => ({ number: getWinNumber(win), win });
+
+  return {
+    period,
+    milestones: listCompletedMilestones(source),
+    criteria: groups.map(({ skillGap, printedWins, referencedWins }) => ({
+      skill: skillGap.skill,
+      ...getSkillMovement(skillGap, source),
+      requiredRating: skillGap.required,
+      wins: printedWins.map(addWinNumber),
+      crossReferences: referencedWins.map(getWinNumber).sort((left, right) => left - right),
+    })),
+    untaggedWins: untaggedWins.map(addWinNumber),
+    winCount: orderedWins.length,
+  };
+}
