@@ -28,13 +28,6 @@ export function selectHasCompletedFirstPull(state: RootState): boolean {
   return state.syncCursor.revision !== null;
 }
 
-export function selectHasUnreadableDocuments(state: RootState): boolean {
-  return (
-    state.syncStatus.lastSyncedAt !== null &&
-    Object.keys(state.syncCursor.gapRevisionByCollection).length > 0
-  );
-}
-
 /** `pending` is reported only offline or after a failure, so that a marker never flickers. */
 export function selectRecordSyncState(
   state: RootState,
@@ -45,4 +38,25 @@ export function selectRecordSyncState(
   if (!entry) return null;
   if (entry.isRefused) return 'refused';
   return !state.lifecycle.isOnline || state.syncStatus.hasLastRunFailed ? 'pending' : null;
+}
+
+/** The most serious problem that puts a change at risk or delays it. */
+export function selectSyncNotice(
+  state: RootState,
+): 'write_failed' | 'offline' | 'refused' | 'unreachable' | null {
+  if (state.storageStatus.hasWriteFailed) return 'write_failed';
+  if (!state.lifecycle.isOnline) return 'offline';
+  if (selectRefusedCount(state) > 0) return 'refused';
+  return state.syncStatus.hasLastRunFailed && selectUnsyncedCount(state) > 0 ? 'unreachable' : null;
+}
+
+export function selectSyncSummary(
+  state: RootState,
+): 'running' | 'refused' | 'pending' | 'offline' | 'failed' | 'unreadable' | 'synced' {
+  if (state.syncStatus.isRunning) return 'running';
+  if (selectRefusedCount(state) > 0) return 'refused';
+  if (selectUnsyncedCount(state) > 0) return 'pending';
+  if (!state.lifecycle.isOnline) return 'offline';
+  if (state.syncStatus.hasLastRunFailed) return 'failed';
+  return Object.keys(state.syncCursor.gapRevisionByCollection).length > 0 ? 'unreadable' : 'synced';
 }
