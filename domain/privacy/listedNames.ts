@@ -1,7 +1,10 @@
 import { titleSchema } from '@/domain/records/fieldSchemas';
+import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
 
-import type { ListedName } from './schemas';
+import type { Client, ListedName } from './schemas';
 import { getNameKey } from './tokenizer';
+
+const SUFFIXES_AFTER_COMMA = new Set(['inc', 'ltd', 'llc', 'llp', 'lp', 'plc', 'na', 'sa', 'jr']);
 
 export type NameError = 'empty' | 'tooLong' | 'duplicate';
 
@@ -37,25 +40,25 @@ export function getFormerNames(
   );
 }
 
-const searchTextCache = new WeakMap<ListedName, string>();
-
-function getSearchText(entry: ListedName & { codeName: string }): string {
-  const searchText =
-    searchTextCache.get(entry) ??
-    [entry.name, ...entry.aliases, ...entry.formerNames].map(getNameKey).join(' ');
-  searchTextCache.set(entry, searchText);
-  return searchText;
+/** Splits a typed list. A legal suffix after a comma, as in "Veldora, Inc.", is not a new name. */
+export function parseAliases(text: string): string[] {
+  const aliases: string[] = [];
+  for (const part of text.split(/[,;\n，、]/).map(normalizeName)) {
+    const key = getNameKey(part);
+    if (key === '') continue;
+    const isSuffix = aliases.length > 0 && SUFFIXES_AFTER_COMMA.has(key);
+    aliases.push(isSuffix ? `${aliases.pop()}, ${part}` : part);
+  }
+  return [...new Set(aliases)];
 }
 
-/** Matches part of any of an entry's names, or its whole code name. */
-export function searchEntries<Entry extends ListedName & { codeName: string }>(
-  entries: readonly Entry[],
-  query: string,
-): Entry[] {
-  const queryKey = getNameKey(query);
-  return entries.filter(
-    (entry) =>
-      getSearchText(entry).includes(queryKey) ||
-      entry.codeName.replace('-', '').toLowerCase() === queryKey,
+export function searchClients(clients: readonly Client[], query: string): readonly Client[] {
+  const searchText = normalizeSearchText(normalizeName(query));
+  if (searchText === '') return clients;
+
+  return clients.filter(
+    ({ name, codeName, aliases, formerNames }) =>
+      codeName.toLowerCase() === searchText ||
+      normalizeSearchText([name, ...aliases, ...formerNames].join('|')).includes(searchText),
   );
 }

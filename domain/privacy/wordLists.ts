@@ -42,3 +42,9 @@ export const AMBIGUOUS_PERSONAL_NAMES = parseWordList(`
   rush love power low lead head close french english partner senior managing manager director
   van von der den de del di du da la le ten
 `);
+
+export const CAPITALIZED_COMMON_WORDS = parseWordList(`
+  monday tuesday wednesday thursday friday saturday sunday january february march april may june
+  july august september october november december ai ceo cfo coo cto gc hr it nda spa ok pqe uk us
+  eu q1 q2 q3 q4
+`);

@@ -24,7 +24,8 @@ export function createExpoAppLockService(): AppLockService {
       }
     },
 
-    // The system takes its snapshot before JavaScript can render a cover, so this is native.
+    // The system can take its snapshot before JavaScript has rendered a cover. The iOS blur misses
+    // presented modals, which AppLockGate covers.
     setPreviewHidden(isHidden) {
       if (Platform.OS === 'ios') {
         return isHidden

@@ -7,7 +7,8 @@ import {
   type NameError,
   normalizeName,
 } from '@/domain/privacy/listedNames';
-import type { Client } from '@/domain/privacy/schemas';
+import type { Client, ListedName } from '@/domain/privacy/schemas';
+import type { RecordOf } from '@/domain/records/collections';
 import { createRecord, saveRecord } from '@/store/records/recordActions';
 import { selectRecord, selectRecordsIncludingHidden } from '@/store/records/recordSelectors';
 import type { AppThunk } from '@/store/types';
@@ -38,18 +39,19 @@ export function addClient(name: string, aliases: string[] = []): AppThunk<AddCli
   };
 }
 
-/** Keeps the previous name protected, because older tasks and diaries still contain it. */
-export function renameEntry(
-  collection: 'clients' | 'sponsors',
+/** `saveRecord` for a client or sponsor. After a rename, the previous name stays protected. */
+export function saveListedEntry<Name extends 'clients' | 'sponsors'>(
+  collection: Name,
   id: string,
-  newName: string,
+  editedFields: Partial<Omit<RecordOf<Name>, 'id'>> & Partial<ListedName>,
 ): AppThunk {
   return (dispatch, getState) => {
-    const entry = selectRecord(getState(), collection, id);
+    const entry: ListedName | null = selectRecord(getState(), collection, id);
     if (!entry) return;
 
-    const name = normalizeName(newName);
-    dispatch(saveRecord(collection, id, { name, formerNames: getFormerNames(entry, name) }));
+    const { name = entry.name, formerNames: keptNames = entry.formerNames } = editedFields;
+    const formerNames = getFormerNames({ name: entry.name, formerNames: keptNames }, name);
+    dispatch(saveRecord(collection, id, { ...editedFields, formerNames }));
   };
 }
 

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useOpenUrl } from '@/hooks/account/useOpenUrl';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { translate } from '@/i18n/translate';
+
+import { ExportRow } from './ExportRow';
+import { SignOutRow } from './SignOutRow';
+
+interface AccountActionsProps {
+  /** Called before another screen opens, so that an enclosing sheet can close. */
+  onNavigate?: () => void;
+}
+
+/** What every user can do, with or without a profile or a subscription. */
+export function AccountActions({ onNavigate }: AccountActionsProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { config } = useServices();
+  const { isDemo } = useSession();
+  const openUrl = useOpenUrl();
+  const externalLinkProps = {
+    hasChevron: false,
+    trailing: <Icon name="open-outline" size={18} color="textMuted" />,
+  };
+
+  function openScreen(routeName: 'Support' | 'DeleteAccount'): void {
+    onNavigate?.();
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <>
+      <RowGroup title={translate('account.help.title')}>
+        <Row
+          icon="call-outline"
+          title={translate('account.help.support')}
+          subtitle={translate('account.help.supportSubtitle')}
+          onPress={() => openScreen('Support')}
+        />
+        <Row
+          {...externalLinkProps}
+          icon="document-text-outline"
+          title={translate('account.help.terms')}
+          onPress={() => openUrl(config.termsUrl)}
+        />
+        <Row
+          {...externalLinkProps}
+          icon="document-lock-outline"
+          title={translate('account.help.privacyPolicy')}
+          onPress={() => openUrl(config.privacyUrl)}
+        />
+      </RowGroup>
+      <RowGroup title={translate('account.title')}>
+        <ExportRow />
+        {!isDemo && <SignOutRow />}
+        {!isDemo && (
+          <Row
+            icon="trash-outline"
+            title={translate('account.deletion.title')}
+            isDanger
+            onPress={() => openScreen('DeleteAccount')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
