@@ -53,6 +53,8 @@ function buildFocusHoursItem(interval: Interval, usedIntervals: readonly Interva
 
 /** Lists all-day events and tasks without a time first, then everything else by start time. */
 export function buildAgenda({ tasks, events, focusHours }: AgendaInputs): AgendaItem[] {
+  if (tasks.length === 0 && events.length === 0) return [];
+
   const focusIntervals = getFocusIntervals(focusHours);
   const busyIntervals = events.flatMap(({ interval, isBusy }) =>
     interval && isBusy ? [interval] : [],
@@ -71,4 +73,9 @@ export function buildAgenda({ tasks, events, focusHours }: AgendaInputs): Agenda
     ...tasks.filter((task) => !task.deepWork).map((task) => buildTaskItem(task, [])),
   ];
   return items.sort((left, right) => getStartMinute(left) - getStartMinute(right));
+}
+
+/** Removes the tasks that are not deep work. Events stay. */
+export function applyFocusFilter(items: readonly AgendaItem[]): AgendaItem[] {
+  return items.filter((item) => item.kind !== 'task' || item.task.deepWork);
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { DayLoad } from '@/domain/planner/dayLoad';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -6,10 +7,17 @@ import { selectCalendarDay, selectIsCalendarReadable } from '@/store/planner/cal
 import { loadCalendarWeek } from '@/store/planner/calendarThunks';
 import { selectDayLoads } from '@/store/planner/plannerSelectors';
 
+/** Ticking a task recomputes the loads without changing a figure, and must not render them again. */
+function areLoadsEqual(left: DayLoad[], right: DayLoad[]): boolean {
+  return (
+    left.length === right.length && left.every((load, index) => shallowEqual(load, right[index]))
+  );
+}
+
 /** Returns the loads of the days, and loads any of their calendar weeks that are missing. */
 export function useDayLoads(firstDay: string, dayCount: number): DayLoad[] {
   const dispatch = useAppDispatch();
-  const loads = useAppSelector((state) => selectDayLoads(state, firstDay, dayCount));
+  const loads = useAppSelector((state) => selectDayLoads(state, firstDay, dayCount), areLoadsEqual);
   const isCalendarReadable = useAppSelector(selectIsCalendarReadable);
   const firstMissingDay = useAppSelector(
     (state) => loads.find(({ day }) => !selectCalendarDay(state, day))?.day,

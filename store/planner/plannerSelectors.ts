@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { type AgendaItem, buildAgenda } from '@/domain/planner/agenda';
 import { calculateDayLoad, type DayLoad, sumTaskMinutes } from '@/domain/planner/dayLoad';
 import type { Task } from '@/domain/planner/schemas';
 import { compareStrings } from '@/domain/text/compareStrings';
@@ -8,8 +9,8 @@ import { selectProfile } from '@/store/profile/profileSelectors';
 import { selectRecordsInRange, selectRecordsOnDay } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
-import { selectCalendarDaysByDate } from './calendarSlice';
-import { selectCarryOverDeclinedOn } from './plannerSlice';
+import { selectCalendarDay, selectCalendarDaysByDate } from './calendarSlice';
+import { selectCarryOverAnsweredOn } from './plannerSlice';
 
 const CARRY_OVER_DAY_COUNT = 30;
 
@@ -36,6 +37,16 @@ export const selectDayLoads = createSelector(
     }),
 );
 
+export const selectAgenda = createSelector(
+  [
+    (state: RootState, day: string) => selectRecordsOnDay(state, 'tasks', day),
+    selectCalendarDay,
+    selectProfile,
+  ],
+  (tasks, calendarDay, profile): AgendaItem[] =>
+    buildAgenda({ tasks, events: calendarDay?.events ?? [], focusHours: profile }),
+);
+
 /** Returns null when `day` uses the calendar's figure. */
 export function selectManualMeetingMinutes(state: RootState, day: string): number | null {
   return selectRecordsOnDay(state, 'meetingOverrides', day)[0]?.minutes ?? null;
@@ -51,12 +62,12 @@ export const selectCarryOverTasks = createSelector(
         addDays(today, -CARRY_OVER_DAY_COUNT),
         addDays(today, -1),
       ),
-    selectCarryOverDeclinedOn,
+    selectCarryOverAnsweredOn,
   ],
-  (tasks, declinedOn): Task[] =>
+  (tasks, answeredOn): Task[] =>
     tasks
       .filter((task) => !task.done && task.source === 'user')
-      .filter((task) => declinedOn === null || task.day >= declinedOn),
+      .filter((task) => answeredOn === null || task.day >= answeredOn),
 );
 
 /** Returns the latest sleep that the user recorded today or yesterday, or null. */

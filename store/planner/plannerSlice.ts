@@ -5,13 +5,13 @@ interface PlannerState {
   hiddenCalendarIds: string[];
   isCalendarPromptDismissed: boolean;
   /** Tasks before this day are no longer offered for carry-over. */
-  carryOverDeclinedOn: string | null;
+  carryOverAnsweredOn: string | null;
 }
 
 const initialState: PlannerState = {
   hiddenCalendarIds: [],
   isCalendarPromptDismissed: false,
-  carryOverDeclinedOn: null,
+  carryOverAnsweredOn: null,
 };
 
 export const plannerSlice = createSlice({
@@ -29,21 +29,21 @@ export const plannerSlice = createSlice({
     dismissCalendarPrompt(state) {
       state.isCalendarPromptDismissed = true;
     },
-    declineCarryOver(state, action: PayloadAction<{ today: string }>) {
-      state.carryOverDeclinedOn = action.payload.today;
+    carryOverAnswered(state, action: PayloadAction<{ today: string }>) {
+      state.carryOverAnsweredOn = action.payload.today;
     },
   },
   selectors: {
     selectHiddenCalendarIds: (state) => state.hiddenCalendarIds,
     selectIsCalendarPromptDismissed: (state) => state.isCalendarPromptDismissed,
-    selectCarryOverDeclinedOn: (state) => state.carryOverDeclinedOn,
+    selectCarryOverAnsweredOn: (state) => state.carryOverAnsweredOn,
   },
 });
 
-export const { setCalendarVisibility, dismissCalendarPrompt, declineCarryOver } =
+export const { setCalendarVisibility, dismissCalendarPrompt, carryOverAnswered } =
   plannerSlice.actions;
 export const {
   selectHiddenCalendarIds,
   selectIsCalendarPromptDismissed,
-  selectCarryOverDeclinedOn,
+  selectCarryOverAnsweredOn,
 } = plannerSlice.selectors;

@@ -2,9 +2,12 @@ import type { CoachStep } from '@/domain/coach/schemas';
 import { getCoachTaskId } from '@/domain/coach/stepLifecycle';
 import type { TaskFields } from '@/domain/planner/formSchemas';
 import type { Task } from '@/domain/planner/schemas';
+import { getToday } from '@/services/clock/clockService';
 import { createRecord, deleteRecord, saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
 import type { AppThunk, RootState } from '@/store/types';
+
+import { carryOverAnswered } from './plannerSlice';
 
 /** An answered step is history, so later changes to its task leave it as it is. */
 function selectScheduledStepOfTask(state: RootState, taskId: string): CoachStep | null {
@@ -55,5 +58,13 @@ export function deleteTask(taskId: string): AppThunk {
       );
     }
     dispatch(deleteRecord('tasks', taskId));
+  };
+}
+
+/** Moves `tasks` to `day`. The other unfinished tasks before today are not offered again. */
+export function carryOverTasks(tasks: readonly Task[], day: string): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    for (const task of tasks) dispatch(updateTask(task.id, { day }));
+    dispatch(carryOverAnswered({ today: getToday(clock) }));
   };
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { IconButton } from '@/components/IconButton';
+import { TaskFormFields } from '@/components/planner/TaskFormFields';
+import { TaskFormWarning } from '@/components/planner/TaskFormWarning';
+import { Screen } from '@/components/Screen';
+import { useTaskEditor } from '@/hooks/planner/useTaskEditor';
+import { translate } from '@/i18n/translate';
+
+/** Above this text size, a pinned warning and the keyboard would cover the whole form. */
+const MAX_PINNED_WARNING_FONT_SCALE = 1.3;
+
+export function TaskEditorScreen(): ReactElement {
+  const { savedTask, form, discardDialogProps, submitForm, deleteSavedTask } = useTaskEditor();
+  const isWarningPinned = useWindowDimensions().fontScale <= MAX_PINNED_WARNING_FONT_SCALE;
+  const warning = <TaskFormWarning form={form} savedTask={savedTask} />;
+
+  return (
+    <Screen
+      title={translate(savedTask ? 'planner.editor.editTitle' : 'planner.editor.newTitle')}
+      leading="close"
+      actions={
+        savedTask && (
+          <IconButton
+            icon="trash-outline"
+            variant="filled"
+            color="danger"
+            accessibilityLabel={translate('planner.editor.delete')}
+            onPress={deleteSavedTask}
+          />
+        )
+      }
+      footer={
+        <>
+          {isWarningPinned && warning}
+          <Button label={translate('planner.editor.save')} onPress={submitForm} />
+        </>
+      }
+    >
+      {!isWarningPinned && warning}
+      <TaskFormFields control={form.control} isNewTask={savedTask === null} onSubmit={submitForm} />
+      {savedTask?.source === 'coach' && (
+        <Banner tone="neutral" message={translate('planner.editor.coachTaskNote')} />
+      )}
+      <DiscardDialog {...discardDialogProps} />
+    </Screen>
+  );
+}

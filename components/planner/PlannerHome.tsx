@@ -1,0 +1,77 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { listContentStyle } from '@/components/Screen';
+import { VStack } from '@/components/VStack';
+import { useToday } from '@/context/ClockContext';
+import { DAYS_PER_WEEK, getWeekStart } from '@/domain/time/days';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAgenda } from '@/hooks/planner/useAgenda';
+import { useDayLoads } from '@/hooks/planner/useDayLoads';
+import { useSelectedDay } from '@/hooks/planner/useSelectedDay';
+import { translate } from '@/i18n/translate';
+import { spacing } from '@/theme/spacing';
+
+import { AgendaHeader } from './AgendaHeader';
+import { AgendaRow } from './AgendaRow';
+import { CalendarPrompt } from './CalendarPrompt';
+import { CapacityBar } from './CapacityBar';
+import { ContextCard } from './ContextCard';
+import { MeetingTimeSheet } from './MeetingTimeSheet';
+import { WeekStrip } from './WeekStrip';
+
+/** The scrolling body of Home in planner mode. `header` scrolls with it. */
+export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [day, selectDay] = useSelectedDay();
+  const weekLoads = useDayLoads(getWeekStart(day), DAYS_PER_WEEK);
+  const { items, currentMinute, focusFilter } = useAgenda(day);
+  const [isMeetingSheetOpen, setIsMeetingSheetOpen] = useState(false);
+  const dayLoad = weekLoads.find((load) => load.day === day);
+
+  const addTask = (): void => navigation.navigate('TaskEditor', { day });
+  const editMeetingTime = (): void => setIsMeetingSheetOpen(true);
+
+  return (
+    <>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => <AgendaRow item={item} currentMinute={currentMinute} />}
+        ListHeaderComponent={
+          <VStack>
+            {header}
+            <WeekStrip weekLoads={weekLoads} selectedDay={day} onSelectDay={selectDay} />
+            {dayLoad && <CapacityBar load={dayLoad} onEditMeetingTime={editMeetingTime} />}
+            <ContextCard />
+            <AgendaHeader isToday={day === today} focusFilter={focusFilter} onAddTask={addTask} />
+          </VStack>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={translate('planner.agenda.emptyTitle')}
+            message={translate('planner.agenda.emptyMessage')}
+            actionLabel={translate('planner.agenda.emptyAction')}
+            onAction={addTask}
+          />
+        }
+        ListFooterComponent={<CalendarPrompt onEditMeetingTime={editMeetingTime} />}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={[listContentStyle, styles.content]}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+      />
+      {isMeetingSheetOpen && (
+        <MeetingTimeSheet day={day} onClose={() => setIsMeetingSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Rows space themselves, so that the timeline's border is continuous.
+  content: { gap: spacing.none },
+  footer: { marginTop: spacing.sm },
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { FormTextField } from '@/components/FormTextField';
+import { PickerField } from '@/components/PickerField';
+import { ClientPicker } from '@/components/privacy/ClientPicker';
+import { RowGroup } from '@/components/RowGroup';
+import { SwitchRow } from '@/components/SwitchRow';
+import { VStack } from '@/components/VStack';
+import { MAX_TASK_MINUTES, MIN_TASK_MINUTES } from '@/domain/limits';
+import type { TaskForm } from '@/hooks/planner/useTaskEditor';
+import { formatDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+
+import { DayPicker } from './DayPicker';
+import { DurationField } from './DurationField';
+
+const PRESET_MINUTES = [15, 30, 45, 60, 120];
+
+interface TaskFormFieldsProps {
+  control: TaskForm['control'];
+  isNewTask: boolean;
+  onSubmit: () => void;
+}
+
+export function TaskFormFields({
+  control,
+  isNewTask,
+  onSubmit,
+}: TaskFormFieldsProps): ReactElement {
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label={translate('planner.editor.title')}
+        placeholder={translate('planner.editor.titlePlaceholder')}
+        autoFocus={isNewTask}
+        // A saved title is shown whole, because a coach's step can be a full sentence.
+        multiline={!isNewTask}
+        minLines={2}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        onSubmitEditing={() => onSubmit()}
+      />
+      <Controller
+        control={control}
+        name="day"
+        render={({ field }) => (
+          <VStack>
+            <PickerField
+              mode="date"
+              label={translate('planner.editor.day')}
+              value={field.value}
+              text={formatDay(field.value, 'long')}
+              onChange={field.onChange}
+            />
+            <DayPicker selectedDay={field.value} onSelectDay={field.onChange} />
+          </VStack>
+        )}
+      />
+      <Controller
+        control={control}
+        name="minutes"
+        render={({ field, fieldState }) => (
+          <DurationField
+            {...field}
+            label={translate('planner.editor.minutes')}
+            presetMinutes={PRESET_MINUTES}
+            minMinutes={MIN_TASK_MINUTES}
+            maxMinutes={MAX_TASK_MINUTES}
+            isInvalid={fieldState.invalid}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="deepWork"
+        render={({ field }) => (
+          <RowGroup>
+            <SwitchRow
+              icon="flash-outline"
+              title={translate('planner.agenda.deepWork')}
+              subtitle={translate('planner.editor.deepWorkDescription')}
+              isOn={field.value}
+              onChange={field.onChange}
+            />
+          </RowGroup>
+        )}
+      />
+      <Controller
+        control={control}
+        name="clientId"
+        render={({ field }) => <ClientPicker clientId={field.value} onChange={field.onChange} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { useToday } from '@/context/ClockContext';
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import { type TaskFields, type TaskFormInput, taskFormSchema } from '@/domain/planner/formSchemas';
+import type { Task } from '@/domain/planner/schemas';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { type DiscardDialogProps, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useZodForm } from '@/hooks/useZodForm';
+import { formatDay, formatDuration } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+import { createTask, deleteTask, updateTask } from '@/store/planner/taskThunks';
+import { selectRecord } from '@/store/records/recordSelectors';
+
+const DEFAULT_TASK_MINUTES = 30;
+
+export type TaskForm = UseFormReturn<TaskFormInput, unknown, TaskFields>;
+
+interface TaskEditor {
+  /** Null for a new task, and once another device has deleted the task being edited. */
+  savedTask: Task | null;
+  form: TaskForm;
+  discardDialogProps: DiscardDialogProps;
+  submitForm: () => void;
+  deleteSavedTask: () => void;
+}
+
+export function useTaskEditor(): TaskEditor {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const params = useRouteParams<'TaskEditor'>();
+  const today = useToday();
+  const { ids } = useServices();
+  const { showToast } = useToast();
+  const deleteWithUndo = useDeleteWithUndo();
+  const savedTask = useAppSelector((state) => selectRecord(state, 'tasks', params?.taskId));
+  const [newTaskId] = useState(() => ids.createId());
+
+  const form = useZodForm(taskFormSchema, {
+    title: savedTask?.title ?? params?.title ?? '',
+    day: savedTask?.day ?? params?.day ?? today,
+    minutes: formatDuration(savedTask?.minutes ?? DEFAULT_TASK_MINUTES),
+    deepWork: savedTask?.deepWork ?? false,
+    clientId: savedTask?.clientId ?? null,
+  });
+  const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const guard = useDiscardGuard(isDirty);
+
+  function closeEditor(): void {
+    guard.allowLeaving();
+    // After a double tap, a second `goBack` would close the screen underneath.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function saveTask(fields: TaskFields): void {
+    if (savedTask) {
+      // An unedited field may have been changed by another device since the editor opened.
+      const editedEntries = Object.entries(fields).filter(
+        ([name]) => dirtyFields[name as keyof TaskFields],
+      );
+      dispatch(updateTask(savedTask.id, Object.fromEntries(editedEntries)));
+    } else {
+      dispatch(createTask(newTaskId, fields));
+    }
+    if (fields.day !== savedTask?.day) {
+      const messageKey =
+        fields.day === today ? 'planner.editor.savedToday' : 'planner.editor.savedOnDay';
+      showToast({ message: translate(messageKey, { day: formatDay(fields.day, 'long') }) });
+    }
+    closeEditor();
+  }
+
+  function deleteSavedTask(): void {
+    // A second toast would replace the first, which makes the deletion final.
+    if (!savedTask || !navigation.isFocused()) return;
+    deleteWithUndo({
+      collection: 'tasks',
+      id: savedTask.id,
+      message: translate('planner.editor.deleted'),
+      deleteThunk: deleteTask(savedTask.id),
+    });
+    closeEditor();
+  }
+
+  return {
+    savedTask,
+    form,
+    discardDialogProps: guard.dialogProps,
+    submitForm: form.handleSubmit(saveTask),
+    deleteSavedTask,
+  };
+}
