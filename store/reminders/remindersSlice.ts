@@ -59,6 +59,8 @@ export const remindersSlice = createSlice({
   },
   selectors: {
     selectReminderPreferences: (state) => state.preferences,
+    selectHasEnabledReminder: (state) =>
+      Object.values(state.preferences).some(({ isEnabled }) => isEnabled),
     selectIsWeekendIncluded: (state) => state.isWeekendIncluded,
     selectNotificationPermission: (state) => state.permission,
     selectHasSchedulingFailed: (state) => state.hasSchedulingFailed,
@@ -78,6 +80,7 @@ export const {
 } = remindersSlice.actions;
 export const {
   selectReminderPreferences,
+  selectHasEnabledReminder,
   selectIsWeekendIncluded,
   selectNotificationPermission,
   selectHasSchedulingFailed,

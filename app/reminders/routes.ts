@@ -1,0 +1,7 @@
+import type { RouteDefinition } from '@/app/navigation/routeDefinition';
+
+import { ReminderSettingsScreen } from './ReminderSettingsScreen';
+
+export const remindersRoutes: RouteDefinition[] = [
+  { name: 'ReminderSettings', getComponent: () => ReminderSettingsScreen },
+];

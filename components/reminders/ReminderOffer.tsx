@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { useSession } from '@/context/SessionContext';
+import { useToast } from '@/context/ToastContext';
+import {
+  REMINDER_KINDS_BY_TOPIC,
+  type ReminderTopic,
+} from '@/domain/reminders/reminderPreferences';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectIsReminderTopicDecided } from '@/store/reminders/remindersSelectors';
+import { disableReminders, enableReminders } from '@/store/reminders/remindersThunks';
+
+/** Offers the reminders of `topic` until the user accepts or dismisses them. */
+export function ReminderOffer({ topic }: { topic: ReminderTopic }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const { isDemo } = useSession();
+  const isDecided = useAppSelector((state) => selectIsReminderTopicDecided(state, topic));
+  const kinds = REMINDER_KINDS_BY_TOPIC[topic];
+
+  async function acceptOffer(): Promise<void> {
+    const permission = await dispatch(enableReminders(kinds));
+    showToast({
+      message: translate(
+        permission === 'granted' ? 'reminders.offer.enabled' : 'reminders.offer.enabledInApp',
+      ),
+      actionLabel: translate('reminders.offer.openSettings'),
+      onAction: () => navigation.navigate('ReminderSettings'),
+    });
+  }
+
+  if (isDecided || isDemo) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="notifications-outline"
+      message={translate(`reminders.offer.${topic}`)}
+      actionLabel={translate('reminders.offer.accept')}
+      onAction={acceptOffer}
+      onDismiss={() => dispatch(disableReminders(kinds))}
+    />
+  );
+}
