@@ -1,0 +1,121 @@
+// The on-device coach: it selects and adapts catalog steps without an AI call.
+import type { CoachContext, ContextDay } from '@/domain/ai/coachContext';
+import type { StepProposal } from '@/domain/ai/contracts';
+import { formatEmbeddedText } from '@/domain/career/formatEmbeddedText';
+import type { CatalogStep } from '@/domain/career/templateSchemas';
+import { findRejectionReason, type StepHistory } from '@/domain/coach/adaptation';
+import { fitProposal, listAvailableDays } from '@/domain/coach/fitProposal';
+import type { CoachStep } from '@/domain/coach/schemas';
+
+const TASK_PLACEHOLDER = '{task}';
+
+export interface BuiltInCoachInput {
+  context: CoachContext;
+  milestoneId: string;
+  /** In order of preference. */
+  catalogSteps: readonly CatalogStep[];
+  /** Every earlier step of the account, oldest first. */
+  earlierSteps: readonly CoachStep[];
+  stepHistory: StepHistory;
+  /** An earlier day is suggested only when no later one has free time. */
+  firstPreferredDay: string;
+}
+
+function isEmbeddedForm(text: string, { embedded }: CatalogStep): boolean {
+  return embedded.text.split(TASK_PLACEHOLDER).every((fragment) => text.includes(fragment));
+}
+
+function isFormOf(text: string, catalogStep: CatalogStep): boolean {
+  return (
+    text === catalogStep.text ||
+    text === catalogStep.smaller.text ||
+    isEmbeddedForm(text, catalogStep)
+  );
+}
+
+/** Unused steps keep their order and come first. The others follow, least recently used first. */
+function sortByLastUse({ catalogSteps, earlierSteps }: BuiltInCoachInput): CatalogStep[] {
+  return catalogSteps
+    .map((catalogStep) => ({
+      catalogStep,
+      lastUseIndex: earlierSteps.findLastIndex(({ text }) => isFormOf(text, catalogStep)),
+    }))
+    .sort((left, right) => left.lastUseIndex - right.lastUseIndex)
+    .map(({ catalogStep }) => catalogStep);
+}
+
+function listPreferredDays({ context, firstPreferredDay }: BuiltInCoachInput): ContextDay[] {
+  return listAvailableDays(context.days).filter(({ day }) => day >= firstPreferredDay);
+}
+
+function buildFullForm(catalogStep: CatalogStep, input: BuiltInCoachInput): StepProposal {
+  return {
+    text: catalogStep.text,
+    rationale: catalogStep.rationale,
+    milestoneId: input.milestoneId,
+    minutes: catalogStep.minutes,
+    suggestedDay: listPreferredDays(input)[0]?.day ?? input.context.today,
+    deepWork: catalogStep.deepWork,
+    embeddedTaskId: null,
+  };
+}
+
+function buildSmallerForm(catalogStep: CatalogStep, input: BuiltInCoachInput): StepProposal {
+  return { ...buildFullForm(catalogStep, input), ...catalogStep.smaller, deepWork: false };
+}
+
+/** Returns null without a suitable task, or when the form was just tried with another task. */
+function buildEmbeddedForm(
+  catalogStep: CatalogStep,
+  input: BuiltInCoachInput,
+): StepProposal | null {
+  const { chain, recentSteps } = input.stepHistory;
+  if ([...chain, ...recentSteps].some(({ text }) => isEmbeddedForm(text, catalogStep))) return null;
+
+  const { minutes } = catalogStep.embedded;
+  const taskDay = listPreferredDays(input).find(
+    ({ freeMinutes, tasks }) => freeMinutes >= minutes && tasks.length > 0,
+  );
+  const task = taskDay?.tasks[0];
+  if (!taskDay || !task) return null;
+  return {
+    ...buildSmallerForm(catalogStep, input),
+    text: formatEmbeddedText(catalogStep, task.title),
+    minutes,
+    suggestedDay: taskDay.day,
+    embeddedTaskId: task.id,
+  };
+}
+
+function listFirstAttempts(input: BuiltInCoachInput): StepProposal[] {
+  return sortByLastUse(input).flatMap((catalogStep) => {
+    const fullForm = buildFullForm(catalogStep, input);
+    const smallerForm = buildSmallerForm(catalogStep, input);
+    const isFullFormFeasible = fitProposal(fullForm, input.context).minutes === fullForm.minutes;
+    return isFullFormFeasible ? [fullForm, smallerForm] : [smallerForm];
+  });
+}
+
+/** The reduced forms of the missed step come first, then those of the other steps. */
+function listAdaptations(parentStep: CoachStep, input: BuiltInCoachInput): StepProposal[] {
+  const missedSteps = input.catalogSteps.filter((step) => isFormOf(parentStep.text, step));
+  return [...missedSteps, ...sortByLastUse(input)]
+    .flatMap((step) => [buildSmallerForm(step, input), buildEmbeddedForm(step, input)])
+    .filter((proposal) => proposal !== null);
+}
+
+/** Returns a proposal that is acceptable once fitted, or null when the catalog has none left. */
+export function proposeBuiltInStep(input: BuiltInCoachInput): StepProposal | null {
+  const { context, stepHistory } = input;
+  const parentStep = stepHistory.chain.at(-1);
+  const candidates = parentStep ? listAdaptations(parentStep, input) : listFirstAttempts(input);
+  const proposal = candidates.find(
+    (candidate) => findRejectionReason(fitProposal(candidate, context), stepHistory) === null,
+  );
+  return proposal ?? null;
+}
+
+/** Returns the skills that no win is tagged with, largest gap first. */
+export function listSkillsWithoutEvidence(context: CoachContext): string[] {
+  return context.skillGaps.filter((gap) => gap.evidenceCount === 0).map((gap) => gap.skill);
+}

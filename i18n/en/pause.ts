@@ -1,0 +1,34 @@
+export const pause = {
+  title: 'Pause coaching',
+  activeTitle: 'Coaching is paused',
+  description:
+    'No new steps and no step reminders until you are back. Check-ins, your diary and your planner carry on.',
+  reasonLabel: 'Reason',
+  reasons: {
+    crunch: { title: 'Crunch', description: 'A deal, a trial or a deadline' },
+    leave: { title: 'Leave', description: 'Holiday, family or recovery' },
+  },
+  durationLabel: 'For how long',
+  days: { one: '1 day', other: '%{count} days' },
+  weeks: { one: '1 week', other: '%{count} weeks' },
+  resumeDayLabel: 'Back on',
+  resumeDayError: 'Choose a day from tomorrow to a year ahead.',
+  submit: 'Pause until %{day}',
+  saved: 'Paused until %{day}',
+  end: 'Resume now',
+  change: 'Change',
+  changeLabel: 'Change the pause',
+  card: {
+    crunch: 'In a crunch until %{day}',
+    leave: 'On leave until %{day}',
+    message: 'No steps until then. Check-ins carry on.',
+  },
+  return: {
+    leadIn: 'Welcome back',
+    crunch: 'What went well during the crunch?',
+    leave: 'Any wins from around your time off?',
+    message: 'Note anything since %{day} while you still remember it.',
+    winCount: { one: '1 win logged since %{day}.', other: '%{count} wins logged since %{day}.' },
+    getStep: 'Get one small step',
+  },
+};
