@@ -43,6 +43,7 @@ function translateIssue(issue: z.ZodIssueOptionalMessage): string {
         ? translate('common.validation.number')
         : translate('common.validation.required');
     case 'invalid_enum_value':
+    case 'invalid_union_discriminator':
       return translate('common.validation.choice');
     case 'invalid_string':
       return issue.validation === 'email'

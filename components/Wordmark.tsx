@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { BrandMark } from '@/components/BrandMark';
+import { HStack } from '@/components/HStack';
+import { translate } from '@/i18n/translate';
+
+export function Wordmark({ isLarge = false }: { isLarge?: boolean }): ReactElement {
+  return (
+    <HStack gap={isLarge ? 'sm' : 'xs'}>
+      <BrandMark size={isLarge ? 40 : 22} />
+      <AppText variant={isLarge ? 'display' : 'cardTitle'} color="accent">
+        {translate('common.appName')}
+      </AppText>
+    </HStack>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { ChoiceCard } from '@/components/ChoiceCard';
+import { VStack } from '@/components/VStack';
+import { calculateSavingPercent } from '@/domain/billing/subscription';
+import { translate } from '@/i18n/translate';
+import type { Offer } from '@/services/billing/billingService';
+
+interface OfferCardProps {
+  offer: Offer;
+  /** The amount of the monthly term, against which the saving is calculated. */
+  monthlyAmount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OfferCard({
+  offer,
+  monthlyAmount,
+  isSelected,
+  onPress,
+}: OfferCardProps): ReactElement {
+  const { term, price } = offer;
+  const title = translate(`billing.terms.${term}`);
+  const period = translate(`billing.periods.${term}`);
+  const billingInterval = translate('billing.billedEvery', { period });
+
+  if (price === null) {
+    return (
+      <ChoiceCard
+        title={title}
+        description={billingInterval}
+        isSelected={false}
+        isDisabled
+        onPress={onPress}
+      />
+    );
+  }
+  const savingPercent = calculateSavingPercent(term, price.amount, monthlyAmount);
+  const monthlyEquivalent = translate('billing.monthlyEquivalent', {
+    price: price.formattedMonthlyAmount,
+  });
+
+  return (
+    <ChoiceCard
+      title={title}
+      description={term === 'monthly' ? billingInterval : monthlyEquivalent}
+      accessibilityLabel={translate('billing.offerLabel', {
+        term: title,
+        price: price.formattedAmount,
+        period,
+      })}
+      isSelected={isSelected}
+      onPress={onPress}
+      trailing={
+        <VStack gap="none" align="flex-end">
+          <AppText variant="cardTitle" maxFontSizeMultiplier={1.3}>
+            {price.formattedAmount}
+          </AppText>
+          {savingPercent > 0 && (
+            <AppText variant="captionStrong" color="accent">
+              {translate('billing.saving', { percent: savingPercent })}
+            </AppText>
+          )}
+        </VStack>
+      }
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { LoadingState } from '@/components/LoadingState';
+import { VStack } from '@/components/VStack';
+import type { SubscriptionTerm } from '@/domain/billing/schemas';
+import { useBillingActions } from '@/hooks/billing/useBillingActions';
+import { useOffers } from '@/hooks/billing/useOffers';
+import { translate } from '@/i18n/translate';
+
+import { OfferCard } from './OfferCard';
+
+/** The terms on offer, with the buttons that buy or restore one. */
+export function OfferPicker(): ReactElement {
+  const { status, offers, reloadOffers } = useOffers();
+  const { pendingAction, errorMessage, purchaseTerm, restorePurchases } = useBillingActions();
+  const [selectedTerm, setSelectedTerm] = useState<SubscriptionTerm>('yearly');
+
+  const pricedOffers = offers.filter((offer) => offer.price !== null);
+  const selectedOffer =
+    pricedOffers.find((offer) => offer.term === selectedTerm) ?? pricedOffers[0];
+  const monthlyAmount = offers.find((offer) => offer.term === 'monthly')?.price?.amount ?? 0;
+
+  return (
+    <VStack>
+      {status === 'loading' && <LoadingState message={translate('billing.loadingOffers')} />}
+      {status === 'failed' && (
+        <Banner
+          message={translate('billing.offersFailed')}
+          actionLabel={translate('common.retry')}
+          onAction={reloadOffers}
+        />
+      )}
+      {status === 'loaded' && pricedOffers.length === 0 && (
+        <Banner
+          title={translate('billing.unavailable.title')}
+          message={translate('billing.unavailable.message')}
+        />
+      )}
+      <VStack role="radiogroup" aria-label={translate('billing.termsLabel')} gap="xs">
+        {offers.map((offer) => (
+          <OfferCard
+            key={offer.term}
+            offer={offer}
+            monthlyAmount={monthlyAmount}
+            isSelected={offer === selectedOffer}
+            onPress={() => setSelectedTerm(offer.term)}
+          />
+        ))}
+      </VStack>
+      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      {selectedOffer?.price && (
+        <>
+          <Button
+            label={translate('billing.subscribe')}
+            isBusy={pendingAction === 'purchase'}
+            isDisabled={pendingAction === 'restore'}
+            onPress={() => purchaseTerm(selectedOffer.term)}
+          />
+          <AppText variant="caption" align="center">
+            {translate('billing.renewal', {
+              price: selectedOffer.price.formattedAmount,
+              period: translate(`billing.periods.${selectedOffer.term}`),
+            })}
+          </AppText>
+        </>
+      )}
+      <Button
+        label={translate('billing.restore')}
+        variant={selectedOffer ? 'neutral' : 'secondary'}
+        isBusy={pendingAction === 'restore'}
+        isDisabled={pendingAction === 'purchase'}
+        onPress={restorePurchases}
+      />
+    </VStack>
+  );
+}
