@@ -33,6 +33,8 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Pass false for an unpadded body whose child scrolls itself. */
   isScrollable?: boolean;
   sideMargin?: 'md' | 'lg';
+  /** A new value remounts the scrolling body at its top. */
+  scrollKey?: string;
   children?: ReactNode;
 }
 
@@ -41,6 +43,7 @@ export function Screen({
   footer,
   isScrollable = true,
   sideMargin = 'md',
+  scrollKey,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -63,6 +66,7 @@ export function Screen({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            key={scrollKey}
             bottomOffset={footerHeight + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"

@@ -8,7 +8,8 @@ const FONT_SIZE = 11;
 
 interface ChartLabelProps {
   text: string;
-  x: number;
+  /** In points, or a percentage of the width. */
+  x: number | string;
   /** The vertical centre of the text. */
   y: number;
   anchor?: TextAnchor;

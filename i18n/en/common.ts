@@ -19,6 +19,11 @@ export const common = {
   undo: 'Undo',
   clearField: 'Clear %{label}',
   ratingOption: '%{label}: %{rating} of %{max}',
+  countries: {
+    label: 'Country',
+    search: 'Search all countries',
+    noMatch: 'No country matches. Try its English name.',
+  },
   demo: {
     banner: "Demo — changes aren't saved",
     signUp: 'Sign up',

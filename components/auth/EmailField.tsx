@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { FormTextField } from '@/components/FormTextField';
+import type { AuthForm } from '@/hooks/auth/useAuthForm';
+import { translate } from '@/i18n/translate';
+
+interface EmailFieldProps {
+  authForm: AuthForm;
+  /** Makes the return key submit the form instead of moving to the password. */
+  isLastField?: boolean;
+}
+
+export function EmailField({ authForm, isLastField = false }: EmailFieldProps): ReactElement {
+  const { form, submitForm } = authForm;
+
+  return (
+    <FormTextField
+      control={form.control}
+      name="email"
+      label={translate('auth.email')}
+      placeholder={translate('auth.emailPlaceholder')}
+      keyboardType="email-address"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="email"
+      textContentType="username"
+      returnKeyType={isLastField ? 'send' : 'next'}
+      submitBehavior="submit"
+      onSubmitEditing={isLastField ? submitForm : () => form.setFocus('password')}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ChoiceGroup } from '@/components/ChoiceGroup';
+import { getTargetLevels } from '@/content/career/ladders';
+import type { ProfileForm } from '@/hooks/onboarding/profileForm';
+import { useProfileField } from '@/hooks/onboarding/useProfileField';
+import { translate } from '@/i18n/translate';
+
+export function TargetLevelField({ form }: { form: ProfileForm }): ReactElement {
+  const { value, error, setValue } = useProfileField(form, 'targetLevel');
+  const [currentLevel, country] = useWatch({
+    control: form.control,
+    name: ['currentLevel', 'country'],
+  });
+  const levels = getTargetLevels(currentLevel, country);
+
+  return (
+    <ChoiceGroup
+      accessibilityLabel={translate('onboarding.targetLevel.title')}
+      options={levels.map(({ id, label, hint }) => ({
+        value: id,
+        title: label,
+        description: hint,
+      }))}
+      value={value}
+      error={error}
+      onChange={setValue}
+    />
+  );
+}

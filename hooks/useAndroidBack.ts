@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onBack` instead of leaving the screen when Android's back button is pressed. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled || !isFocused) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, isFocused]);
+}
