@@ -2,6 +2,9 @@ import { CONSULTING_SKILLS } from '@/content/career/skills/consultingSkills';
 import { LAW_SKILLS } from '@/content/career/skills/lawSkills';
 import type { SkillRubric } from '@/domain/career/templateSchemas';
 
+/** The ratings that a rubric describes. */
+export const RUBRIC_LEVELS = [1, 3, 5] as const;
+
 const SKILL_DEFINITIONS = [...Object.values(LAW_SKILLS), ...Object.values(CONSULTING_SKILLS)];
 
 const GENERIC_RUBRIC: SkillRubric = {

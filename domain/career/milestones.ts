@@ -3,8 +3,6 @@ import { addDays, countDaysBetween } from '@/domain/time/days';
 
 import type { Milestone } from './schemas';
 
-export type MoveDirection = 'up' | 'down';
-
 export function isMilestoneDone(milestone: Pick<Milestone, 'status'>): boolean {
   return milestone.status === 'done';
 }
@@ -67,29 +65,31 @@ export function spreadDueDates<Item extends Pick<Milestone, 'status' | 'dueDate'
   });
 }
 
-/**
- * Swaps an unfinished milestone with its unfinished neighbour and renumbers the list. When both
- * have a due date the dates keep their positions, so that they stay in sequence.
- */
+/** `targetIndex` counts unfinished milestones only. Completed ones precede them in the result. */
 export function reorderMilestones(
   milestones: Milestone[],
   milestoneId: string,
-  direction: MoveDirection,
+  targetIndex: number,
 ): Milestone[] {
   const unfinishedMilestones = milestones.filter(isMilestoneUnfinished);
-  const index = unfinishedMilestones.findIndex(({ id }) => id === milestoneId);
-  const moved = unfinishedMilestones[index];
-  const neighbor = unfinishedMilestones[direction === 'up' ? index - 1 : index + 1];
-  if (!moved || !neighbor) return milestones;
+  const movedMilestone = unfinishedMilestones.find(({ id }) => id === milestoneId);
+  if (!movedMilestone) return milestones;
 
-  const shouldSwapDueDates = moved.dueDate !== null && neighbor.dueDate !== null;
-  const replacementById = { [moved.id]: neighbor, [neighbor.id]: moved };
-  return milestones.map((original, order) => {
-    const replacement = replacementById[original.id] ?? original;
-    return {
-      ...replacement,
-      order,
-      dueDate: shouldSwapDueDates ? original.dueDate : replacement.dueDate,
-    };
-  });
+  const reorderedMilestones = unfinishedMilestones.filter(({ id }) => id !== milestoneId);
+  reorderedMilestones.splice(Math.max(0, targetIndex), 0, movedMilestone);
+  return [...milestones.filter(isMilestoneDone), ...reorderedMilestones].map(
+    (milestone, order) => ({ ...milestone, order }),
+  );
+}
+
+/** Reassigns the existing due dates of the unfinished milestones, so that they ascend. */
+export function sequenceDueDates(milestones: Milestone[]): Milestone[] {
+  const datedMilestones = milestones
+    .filter(isMilestoneUnfinished)
+    .filter(({ dueDate }) => dueDate !== null);
+  const dueDates = datedMilestones.map(({ dueDate }) => dueDate).sort();
+  return milestones.map((milestone) => ({
+    ...milestone,
+    dueDate: dueDates[datedMilestones.indexOf(milestone)] ?? milestone.dueDate,
+  }));
 }

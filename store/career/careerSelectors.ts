@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { assignStatuses, isMilestoneUnfinished, sortByOrder } from '@/domain/career/milestones';
+import { summarizePeriod } from '@/domain/career/reviewSummary';
 import type {
   CareerPlan,
   Milestone,
@@ -9,7 +10,7 @@ import type {
   SkillGap,
 } from '@/domain/career/schemas';
 import { sortByGapSize } from '@/domain/career/skillGaps';
-import { selectRecords } from '@/store/records/recordSelectors';
+import { selectRecords, selectRecordsInRange } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
 const selectPlansNewestFirst = createSelector(
@@ -66,4 +67,17 @@ export const selectPlanNetworkItems: PlanSelector<NetworkItem> = createSelector(
 export const selectPlanReviews: PlanSelector<PlanReview> = createSelector(
   [(state: RootState) => selectRecords(state, 'planReviews'), selectPlanId],
   (reviews, planId) => filterByPlan(reviews, planId),
+);
+
+/** `firstDay` and `lastDay` are inclusive. */
+export const selectPeriodSummary = createSelector(
+  [
+    (state: RootState, firstDay: string, lastDay: string) =>
+      selectRecordsInRange(state, 'coachSteps', firstDay, lastDay),
+    (state: RootState, firstDay: string, lastDay: string) =>
+      selectRecordsInRange(state, 'wins', firstDay, lastDay),
+    (state: RootState, firstDay: string, lastDay: string) =>
+      selectRecordsInRange(state, 'burnoutScores', firstDay, lastDay),
+  ],
+  summarizePeriod,
 );

@@ -1,4 +1,4 @@
-import { getNextOrder, type MoveDirection, reorderMilestones } from '@/domain/career/milestones';
+import { getNextOrder, reorderMilestones, sequenceDueDates } from '@/domain/career/milestones';
 import type { Milestone } from '@/domain/career/schemas';
 import { getToday } from '@/services/clock/clockService';
 import { createRecord, deleteRecord, saveRecord } from '@/store/records/recordActions';
@@ -6,7 +6,7 @@ import type { AppThunk } from '@/store/types';
 
 import { selectCurrentPlan, selectPlanMilestones } from './careerSelectors';
 
-export type MilestoneFields = Pick<Milestone, 'title' | 'criterion' | 'skills' | 'dueDate'>;
+type MilestoneFields = Pick<Milestone, 'title' | 'criterion' | 'skills' | 'dueDate'>;
 
 /** Stores the statuses that `selectPlanMilestones` derives, so that the export agrees with the screen. */
 function saveDerivedStatuses(): AppThunk {
@@ -17,23 +17,34 @@ function saveDerivedStatuses(): AppThunk {
   };
 }
 
-export function addMilestone(fields: MilestoneFields): AppThunk {
+function saveSequence(milestones: Milestone[]): AppThunk {
+  return (dispatch) => {
+    for (const { id, order, dueDate } of milestones) {
+      dispatch(saveRecord('milestones', id, { order, dueDate }));
+    }
+  };
+}
+
+/** Appends the milestone, or with `shouldActivate` inserts it before the unfinished ones. */
+export function addMilestone(fields: MilestoneFields, { shouldActivate = false } = {}): AppThunk {
   return (dispatch, getState, { ids }) => {
     const plan = selectCurrentPlan(getState());
     if (!plan) return;
 
-    dispatch(
-      createRecord('milestones', {
-        ...fields,
-        id: ids.createId(),
-        planId: plan.id,
-        templateMilestoneId: null,
-        levelId: null,
-        order: getNextOrder(selectPlanMilestones(getState())),
-        status: 'open',
-        completedOn: null,
-      }),
-    );
+    const milestone: Milestone = {
+      ...fields,
+      id: ids.createId(),
+      planId: plan.id,
+      templateMilestoneId: null,
+      levelId: null,
+      order: getNextOrder(selectPlanMilestones(getState())),
+      status: 'open',
+      completedOn: null,
+    };
+    dispatch(createRecord('milestones', milestone));
+    if (shouldActivate) {
+      dispatch(saveSequence(reorderMilestones(selectPlanMilestones(getState()), milestone.id, 0)));
+    }
     dispatch(saveDerivedStatuses());
   };
 }
@@ -54,12 +65,12 @@ export function reopenMilestone(milestoneId: string): AppThunk {
   };
 }
 
-export function moveMilestone(milestoneId: string, direction: MoveDirection): AppThunk {
+/** With a promotion date, the due dates follow the new order. */
+export function moveMilestone(milestoneId: string, targetIndex: number): AppThunk {
   return (dispatch, getState) => {
-    const milestones = reorderMilestones(selectPlanMilestones(getState()), milestoneId, direction);
-    for (const { id, order, dueDate } of milestones) {
-      dispatch(saveRecord('milestones', id, { order, dueDate }));
-    }
+    const reordered = reorderMilestones(selectPlanMilestones(getState()), milestoneId, targetIndex);
+    const hasPromotionDate = Boolean(selectCurrentPlan(getState())?.promotionDate);
+    dispatch(saveSequence(hasPromotionDate ? sequenceDueDates(reordered) : reordered));
     dispatch(saveDerivedStatuses());
   };
 }

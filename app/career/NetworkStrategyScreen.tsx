@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { NetworkItemRow } from '@/components/career/NetworkItemRow';
+import { EmptyState } from '@/components/EmptyState';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectPlanNetworkItems } from '@/store/career/careerSelectors';
+
+export function NetworkStrategyScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const networkItems = useAppSelector(selectPlanNetworkItems);
+
+  return (
+    <Screen
+      title={translate('career.network.title')}
+      leading="back"
+      footer={
+        <Button
+          icon="add"
+          label={translate('career.network.add')}
+          onPress={() => navigation.navigate('NetworkItemEditor')}
+        />
+      }
+    >
+      {networkItems.length > 0 ? (
+        <>
+          <AppText variant="secondary">{translate('career.network.intro')}</AppText>
+          <RowGroup>
+            {networkItems.map((item) => (
+              <NetworkItemRow key={item.id} item={item} />
+            ))}
+          </RowGroup>
+        </>
+      ) : (
+        <EmptyState
+          icon="people-outline"
+          title={translate('career.network.emptyTitle')}
+          message={translate('career.network.emptyMessage')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { NoPlanState } from '@/components/career/NoPlanState';
+import { ReviewFlow } from '@/components/career/review/ReviewFlow';
+import { Screen } from '@/components/Screen';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectCurrentPlan } from '@/store/career/careerSelectors';
+
+export function PlanReviewScreen(): ReactElement {
+  const plan = useAppSelector(selectCurrentPlan);
+  if (plan) return <ReviewFlow plan={plan} />;
+
+  return (
+    <Screen title={translate('career.review.title')} leading="close">
+      <NoPlanState />
+    </Screen>
+  );
+}

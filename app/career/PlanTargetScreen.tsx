@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { LevelChoices } from '@/components/career/LevelChoices';
+import { ChipGroup } from '@/components/ChipGroup';
+import { Screen } from '@/components/Screen';
+import {
+  getDefaultTargetLevelId,
+  getPromotionLevelIds,
+  getTargetLevels,
+} from '@/content/career/ladders';
+import { hasSameLevels, type LevelPair } from '@/domain/career/levelPair';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectCurrentPlan } from '@/store/career/careerSelectors';
+import { selectProfile } from '@/store/profile/profileSelectors';
+
+/** The top level has no higher target, so it is its own. */
+function pairWithDefaultTarget(currentLevel: string): LevelPair {
+  return { currentLevel, targetLevel: getDefaultTargetLevelId(currentLevel) ?? currentLevel };
+}
+
+export function PlanTargetScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { isPromotion } = useRouteParams<'PlanTarget'>();
+  const { currentLevel, targetLevel, country } = useAppSelector(selectProfile);
+  const plan = useAppSelector(selectCurrentPlan);
+  const [nextLevelId = targetLevel] = getPromotionLevelIds(currentLevel, targetLevel);
+  const [levels, setLevels] = useState(
+    isPromotion ? pairWithDefaultTarget(nextLevelId) : { currentLevel, targetLevel },
+  );
+  const targetLevels = getTargetLevels(levels.currentLevel, country);
+
+  return (
+    <Screen
+      title={translate(isPromotion ? 'career.target.promotionTitle' : 'career.target.title')}
+      leading="back"
+      footer={
+        <Button
+          label={translate('career.target.preview')}
+          isDisabled={plan !== null && hasSameLevels(plan, levels)}
+          onPress={() => navigation.navigate('PlanDraft', levels)}
+        />
+      }
+    >
+      {isPromotion && (
+        <>
+          <AppText variant="secondary">{translate('career.target.congratulations')}</AppText>
+          <ChipGroup
+            label={translate('career.target.newLevel')}
+            options={getTargetLevels(currentLevel, country).map(({ id, label }) => ({
+              value: id,
+              label,
+            }))}
+            selected={levels.currentLevel}
+            onSelect={(levelId) => setLevels(pairWithDefaultTarget(levelId))}
+          />
+        </>
+      )}
+      {targetLevels.length > 0 ? (
+        <LevelChoices
+          title={translate('career.target.nextTarget')}
+          levels={targetLevels}
+          selectedLevelId={levels.targetLevel}
+          onSelect={(levelId) => setLevels({ ...levels, targetLevel: levelId })}
+        />
+      ) : (
+        <Banner tone="accent" icon="ribbon-outline" message={translate('career.target.topLevel')} />
+      )}
+      {plan && <AppText variant="caption">{translate('career.target.historyNote')}</AppText>}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { HStack } from '@/components/HStack';
+import { Icon } from '@/components/Icon';
+import type { DraftSkillGap } from '@/domain/career/generatePlan';
+import { calculateGapSize } from '@/domain/career/skillGaps';
+import { translate } from '@/i18n/translate';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/spacing';
+
+import { RatingBar } from './RatingBar';
+
+interface SkillGapRowProps {
+  skillGap: DraftSkillGap;
+  /** Omit it for a read-only row. */
+  onPress?: () => void;
+}
+
+export function SkillGapRow({ skillGap, onPress }: SkillGapRowProps): ReactElement {
+  const { skill, current, required, isSelfRated } = skillGap;
+  const gapSize = calculateGapSize(skillGap);
+  const currentLabel = translate(isSelfRated ? 'career.skills.current' : 'career.skills.typical');
+
+  return (
+    <Pressable
+      role={onPress ? 'button' : undefined}
+      aria-label={skill}
+      aria-valuetext={translate('career.skills.ratings', { currentLabel, current, required })}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && onPress && styles.pressed]}
+    >
+      <HStack>
+        <AppText variant="bodyStrong" flex>
+          {skill}
+        </AppText>
+        <AppText variant="captionStrong" color={gapSize === 0 ? 'success' : 'textSecondary'}>
+          {gapSize === 0
+            ? translate('career.skills.met')
+            : translate('career.skills.gap', { gapSize })}
+        </AppText>
+        {onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
+      </HStack>
+      <RatingBar label={currentLabel} rating={current} color="accent" />
+      <RatingBar label={translate('career.skills.required')} rating={required} color="textMuted" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  pressed: { backgroundColor: colors.pressed },
+});

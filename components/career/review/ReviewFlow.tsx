@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { HStack } from '@/components/HStack';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Screen } from '@/components/Screen';
+import type { CareerPlan } from '@/domain/career/schemas';
+import { REVIEW_STEPS, useReviewFlow } from '@/hooks/career/useReviewFlow';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { translate } from '@/i18n/translate';
+
+import { MilestonesStep } from './MilestonesStep';
+import { ScheduleStep } from './ScheduleStep';
+import { SkillsStep } from './SkillsStep';
+import { SummaryStep } from './SummaryStep';
+
+export function ReviewFlow({ plan }: { plan: CareerPlan }): ReactElement {
+  const { step, control, discardDialogProps, showPreviousStep, submitStep } = useReviewFlow();
+  const stepNumber = REVIEW_STEPS.indexOf(step) + 1;
+  const title = translate(`career.review.steps.${step}`);
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      // Resets the scroll position for each step.
+      key={step}
+      title={title}
+      subtitle={translate('career.review.stepCount', {
+        stepNumber,
+        stepCount: REVIEW_STEPS.length,
+      })}
+      leading="close"
+      header={<ProgressBar ratio={stepNumber / REVIEW_STEPS.length} accessibilityLabel={null} />}
+      footer={
+        <HStack gap="sm" align="stretch">
+          {step !== 'summary' && (
+            <Button
+              variant="neutral"
+              flex
+              label={translate('common.back')}
+              onPress={showPreviousStep}
+            />
+          )}
+          <Button
+            flex
+            label={translate(step === 'schedule' ? 'career.review.finish' : 'common.continue')}
+            onPress={submitStep}
+          />
+        </HStack>
+      }
+    >
+      {step === 'summary' && <SummaryStep periodStart={plan.lastReviewAt} />}
+      {step === 'skills' && <SkillsStep control={control} />}
+      {step === 'milestones' && <MilestonesStep control={control} />}
+      {step === 'schedule' && <ScheduleStep control={control} />}
+      <DiscardDialog {...discardDialogProps} />
+    </Screen>
+  );
+}
