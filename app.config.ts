@@ -43,6 +43,10 @@ const config: ExpoConfig = {
     buildNumber: '1',
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Local networking lets a development build reach Metro and the emulators.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],

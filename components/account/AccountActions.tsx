@@ -12,13 +12,8 @@ import { translate } from '@/i18n/translate';
 import { ExportRow } from './ExportRow';
 import { SignOutRow } from './SignOutRow';
 
-interface AccountActionsProps {
-  /** Called before another screen opens, so that an enclosing sheet can close. */
-  onNavigate?: () => void;
-}
-
 /** What every user can do, with or without a profile or a subscription. */
-export function AccountActions({ onNavigate }: AccountActionsProps): ReactElement {
+export function AccountActions(): ReactElement {
   const navigation = useAppNavigation();
   const { config } = useServices();
   const { isDemo } = useSession();
@@ -28,11 +23,6 @@ export function AccountActions({ onNavigate }: AccountActionsProps): ReactElemen
     trailing: <Icon name="open-outline" size={18} color="textMuted" />,
   };
 
-  function openScreen(routeName: 'Support' | 'DeleteAccount'): void {
-    onNavigate?.();
-    navigation.navigate(routeName);
-  }
-
   return (
     <>
       <RowGroup title={translate('account.help.title')}>
@@ -40,7 +30,7 @@ export function AccountActions({ onNavigate }: AccountActionsProps): ReactElemen
           icon="call-outline"
           title={translate('account.help.support')}
           subtitle={translate('account.help.supportSubtitle')}
-          onPress={() => openScreen('Support')}
+          onPress={() => navigation.navigate('Support')}
         />
         <Row
           {...externalLinkProps}
@@ -63,7 +53,7 @@ export function AccountActions({ onNavigate }: AccountActionsProps): ReactElemen
             icon="trash-outline"
             title={translate('account.deletion.title')}
             isDanger
-            onPress={() => openScreen('DeleteAccount')}
+            onPress={() => navigation.navigate('DeleteAccount')}
           />
         )}
       </RowGroup>

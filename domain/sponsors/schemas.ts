@@ -17,3 +17,4 @@ export type SponsorStance = Sponsor['stance'];
 
 export const SPONSOR_ROLES = sponsorSchema.shape.role.options;
 export const SPONSOR_STANCES = sponsorSchema.shape.stance.options;
+export const SUPPORTING_STANCES: readonly SponsorStance[] = ['advocate', 'supportive'];

@@ -16,8 +16,6 @@ export const privacy = {
     removeTitle: 'Remove %{name}?',
     removeMessage:
       'The name stays in your tasks, wins and diary, and will no longer be replaced when that text goes to the AI.',
-    missingTitle: 'No longer on your list',
-    missingMessage: 'This entry was removed on another device.',
   },
   clients: {
     title: 'Client list',
@@ -36,7 +34,6 @@ export const privacy = {
     name: 'Client name',
     nameHint: 'Capitals, accents, spacing and endings such as Ltd or GmbH are covered for you.',
     aliasesHint: 'Short forms, project names or key people. Separate them with commas.',
-    saved: '%{name} is sent as %{codeName}',
     remove: 'Remove client',
   },
   picker: {
@@ -63,7 +60,7 @@ export const privacy = {
   requestLog: {
     title: 'Request log',
     intro:
-      'Your last 50 requests to the AI, exactly as they left this phone. The log is kept only here.',
+      'Requests to the AI, exactly as they left this phone. The last %{limit} are kept, and only here.',
     emptyTitle: 'No requests to show',
     emptyMessage:
       'Each time the AI coach or diary analysis is used, you can read here exactly what left this phone.',
@@ -76,7 +73,10 @@ export const privacy = {
     },
     stepSummary: 'Your plan and your week, to choose the next step.',
     sentAt: '%{day}, %{time}',
+    expand: 'Show everything sent',
+    collapse: 'Hide details',
     clear: 'Clear log',
+    confirmClear: 'Clear',
     clearTitle: 'Clear the request log?',
     clearMessage:
       'This removes the copies on this phone. It does not recall anything already sent.',
@@ -109,7 +109,6 @@ export const privacy = {
       'Google’s Firebase Authentication handles your e-mail address, password and IP address to sign you in.',
     codeNamesNote:
       'Code names do not make a text anonymous. Leave out details that would identify a confidential matter.',
-    checkTitle: 'Check for yourself',
   },
   consents: {
     title: 'Your consent',

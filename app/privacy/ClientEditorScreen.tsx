@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
+import { OtherNamesFields } from '@/components/privacy/OtherNamesFields';
+import { RemoveNameButton } from '@/components/privacy/RemoveNameButton';
+import { Screen } from '@/components/Screen';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
+import { useClientEditor } from '@/hooks/privacy/useClientEditor';
+import { translate } from '@/i18n/translate';
+
+export function ClientEditorScreen(): ReactElement {
+  const params = useRouteParams<'ClientEditor'>();
+  const { client, form, discardDialogProps, submitForm, removeClient } = useClientEditor(
+    params?.clientId,
+  );
+
+  return (
+    <Screen
+      leading="close"
+      title={translate(client ? 'privacy.clientEditor.editTitle' : 'privacy.clientEditor.newTitle')}
+      subtitle={
+        client ? translate('privacy.names.sentAs', { codeName: client.codeName }) : undefined
+      }
+      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={translate('privacy.clientEditor.name')}
+        hint={translate('privacy.clientEditor.nameHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={client === null}
+      />
+      <FormProvider {...form}>
+        <OtherNamesFields aliasesHint={translate('privacy.clientEditor.aliasesHint')} />
+      </FormProvider>
+      {client && (
+        <RemoveNameButton
+          label={translate('privacy.clientEditor.remove')}
+          name={client.name}
+          onRemove={() => removeClient(client.id)}
+        />
+      )}
+      <DiscardDialog {...discardDialogProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { AccountActions } from '@/components/account/AccountActions';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ConfidentialityGroup } from '@/components/settings/ConfidentialityGroup';
+import { DemoExitCard } from '@/components/settings/DemoExitCard';
+import { PlanningGroup } from '@/components/settings/PlanningGroup';
+import { ProfileGroup } from '@/components/settings/ProfileGroup';
+import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
+import { SubscriptionRow } from '@/components/settings/SubscriptionRow';
+import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
+import { useSession } from '@/context/SessionContext';
+import { translate } from '@/i18n/translate';
+
+export function SettingsScreen(): ReactElement {
+  const { isDemo } = useSession();
+
+  return (
+    <Screen leading="back" title={translate('settings.title')}>
+      {isDemo ? <DemoExitCard /> : <ProfileSummaryCard />}
+      <ProfileGroup />
+      <PlanningGroup />
+      <ConfidentialityGroup />
+      {!isDemo && (
+        <RowGroup title={translate('settings.service.title')}>
+          <SubscriptionRow />
+          <SyncStatusRow />
+        </RowGroup>
+      )}
+      <AccountActions />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
+import { OtherNamesFields } from '@/components/privacy/OtherNamesFields';
+import { RemoveNameButton } from '@/components/privacy/RemoveNameButton';
+import { Screen } from '@/components/Screen';
+import { RelationshipFields } from '@/components/sponsors/RelationshipFields';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
+import { useSponsorEditor } from '@/hooks/sponsors/useSponsorEditor';
+import { translate } from '@/i18n/translate';
+
+export function SponsorEditorScreen(): ReactElement {
+  const params = useRouteParams<'SponsorEditor'>();
+  const { sponsor, form, discardDialogProps, submitForm, removeSponsor } = useSponsorEditor(
+    params?.sponsorId,
+  );
+
+  return (
+    <Screen
+      leading="close"
+      title={translate(sponsor ? 'sponsors.editor.editTitle' : 'sponsors.editor.newTitle')}
+      subtitle={
+        sponsor ? translate('privacy.names.sentAs', { codeName: sponsor.codeName }) : undefined
+      }
+      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={translate('sponsors.editor.name')}
+        hint={translate('sponsors.editor.nameHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={sponsor === null}
+      />
+      <FormProvider {...form}>
+        <RelationshipFields />
+        <OtherNamesFields aliasesHint={translate('sponsors.editor.aliasesHint')} />
+      </FormProvider>
+      {sponsor && (
+        <RemoveNameButton
+          label={translate('sponsors.editor.remove')}
+          name={sponsor.name}
+          onRemove={() => removeSponsor(sponsor.id)}
+        />
+      )}
+      <DiscardDialog {...discardDialogProps} />
+    </Screen>
+  );
+}

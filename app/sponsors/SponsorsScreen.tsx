@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { SectionList } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { HStack } from '@/components/HStack';
+import { listContentStyle, Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SponsorCard } from '@/components/sponsors/SponsorCard';
+import { StatTile } from '@/components/StatTile';
+import { useToday } from '@/context/ClockContext';
+import { isSponsorOverdue, sortSponsorsByDueDay } from '@/domain/sponsors/contactSchedule';
+import { SUPPORTING_STANCES } from '@/domain/sponsors/schemas';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectRecords } from '@/store/records/recordSelectors';
+
+export function SponsorsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const sponsors = sortSponsorsByDueDay(
+    useAppSelector((state) => selectRecords(state, 'sponsors')),
+  );
+
+  if (sponsors.length === 0) {
+    return (
+      <Screen leading="back" title={translate('sponsors.title')}>
+        <EmptyState
+          icon="people-outline"
+          title={translate('sponsors.emptyTitle')}
+          message={translate('sponsors.emptyMessage')}
+          actionLabel={translate('sponsors.add')}
+          onAction={() => navigation.navigate('SponsorEditor')}
+        />
+      </Screen>
+    );
+  }
+
+  const supporterCount = sponsors.filter(({ stance }) =>
+    SUPPORTING_STANCES.includes(stance),
+  ).length;
+  const overdueSponsors = sponsors.filter((sponsor) => isSponsorOverdue(sponsor, today));
+  const otherSponsors = sponsors.filter((sponsor) => !isSponsorOverdue(sponsor, today));
+  const sections = [
+    { key: 'overdue', title: translate('sponsors.sections.overdue'), data: overdueSponsors },
+    { key: 'inTouch', title: translate('sponsors.sections.inTouch'), data: otherSponsors },
+  ].filter(({ data }) => data.length > 0);
+
+  return (
+    <Screen
+      leading="back"
+      title={translate('sponsors.title')}
+      isScrollable={false}
+      footer={
+        <Button
+          icon="add"
+          label={translate('sponsors.add')}
+          onPress={() => navigation.navigate('SponsorEditor')}
+        />
+      }
+    >
+      <SectionList
+        sections={sections}
+        keyExtractor={(sponsor) => sponsor.id}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={listContentStyle}
+        ListHeaderComponent={
+          <HStack gap="sm" align="stretch">
+            <StatTile
+              label={translate('sponsors.summary.supporters')}
+              value={translate('sponsors.summary.supporterCount', {
+                supporterCount,
+                totalCount: sponsors.length,
+              })}
+            />
+            <StatTile
+              label={translate('sponsors.summary.overdue')}
+              value={String(overdueSponsors.length)}
+              color={overdueSponsors.length > 0 ? 'warning' : undefined}
+            />
+          </HStack>
+        }
+        renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+        renderItem={({ item: sponsor }) => (
+          <SponsorCard
+            sponsor={sponsor}
+            onEdit={() => navigation.navigate('SponsorEditor', { sponsorId: sponsor.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { translate } from '@/i18n/translate';
+
+interface RemoveNameButtonProps {
+  label: string;
+  name: string;
+  onRemove: () => void;
+}
+
+/** Asks first instead of offering Undo, because the user must know that the protection ends. */
+export function RemoveNameButton({ label, name, onRemove }: RemoveNameButtonProps): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <>
+      <Button variant="danger" label={label} onPress={() => setIsDialogOpen(true)} />
+      <ConfirmDialog
+        isOpen={isDialogOpen}
+        isDestructive
+        title={translate('privacy.names.removeTitle', { name })}
+        message={translate('privacy.names.removeMessage')}
+        confirmLabel={translate('common.remove')}
+        onClose={() => setIsDialogOpen(false)}
+        onConfirm={onRemove}
+      />
+    </>
+  );
+}

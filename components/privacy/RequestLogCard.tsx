@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { TextLink } from '@/components/TextLink';
+import { useTimeZone, useToday } from '@/context/ClockContext';
+import { getLocalTime, getLogicalDate } from '@/domain/time/zonedTime';
+import { formatRelativeDay, formatTime } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+import type { RequestLogEntry } from '@/store/ai/requestLogSlice';
+import { colors } from '@/theme/colors';
+import { radii, spacing } from '@/theme/spacing';
+
+import { HighlightedCodeNames } from './HighlightedCodeNames';
+
+function getSummaryText({ payload }: RequestLogEntry): string {
+  if ('transcript' in payload) return payload.transcript;
+  if ('messages' in payload) return payload.messages.at(-1)?.text ?? '';
+  return translate('privacy.requestLog.stepSummary');
+}
+
+export function RequestLogCard({ entry }: { entry: RequestLogEntry }): ReactElement {
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sentAt = new Date(entry.sentAt);
+
+  return (
+    <Card gap="xxs" style={styles.card}>
+      <AppText role="heading" variant="bodyStrong">
+        {translate(`privacy.requestLog.kinds.${entry.kind}`)}
+      </AppText>
+      <AppText variant="caption">
+        {translate('privacy.requestLog.sentAt', {
+          day: formatRelativeDay(getLogicalDate(sentAt, timeZone), today),
+          time: formatTime(getLocalTime(sentAt, timeZone)),
+        })}
+      </AppText>
+      <AppText numberOfLines={4}>
+        <HighlightedCodeNames text={getSummaryText(entry)} />
+      </AppText>
+      <TextLink
+        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        label={translate(isExpanded ? 'privacy.requestLog.collapse' : 'privacy.requestLog.expand')}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <AppText variant="caption" selectable style={styles.payload}>
+          <HighlightedCodeNames text={JSON.stringify(entry.payload, null, 1)} />
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xxs },
+  payload: {
+    marginBottom: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.chip,
+    backgroundColor: colors.page,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  },
+});

@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectProfile } from '@/store/profile/profileSelectors';
+import { setWellbeingConsent } from '@/store/profile/profileThunks';
+
+import { ConsentRow } from './ConsentRow';
+
+export function WellbeingConsentRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const grantedAt = useAppSelector((state) => selectProfile(state).wellbeingConsentAt);
+  const [isRequestOpen, setIsRequestOpen] = useState(false);
+
+  return (
+    <>
+      <ConsentRow
+        kind="wellbeing"
+        icon="pulse-outline"
+        grantedAt={grantedAt}
+        onRequestGrant={() => setIsRequestOpen(true)}
+        onWithdraw={() => dispatch(setWellbeingConsent(false))}
+      />
+      <ConfirmDialog
+        isOpen={isRequestOpen}
+        title={translate('privacy.consents.wellbeing.grantTitle')}
+        message={translate('privacy.consents.wellbeing.grantMessage')}
+        confirmLabel={translate('privacy.consents.wellbeing.grant')}
+        onClose={() => setIsRequestOpen(false)}
+        onConfirm={() => dispatch(setWellbeingConsent(true))}
+      />
+    </>
+  );
+}
