@@ -17,10 +17,14 @@ export function findSalaryCountry(country: string): SalaryCountry | null {
   return SALARY_COUNTRIES.find((salaryCountry) => salaryCountry === country) ?? null;
 }
 
+export function findSalaryBand(levelId: string, country: string): SalaryBand | null {
+  return SALARY_BANDS.find((band) => band.level === levelId && band.country === country) ?? null;
+}
+
 /** Returns every level of the ladder, lowest first. */
 export function listLevelSalaries(ladderId: LadderId, country: SalaryCountry): LevelSalary[] {
   return getLevels(ladderId, country).map((level) => ({
     level,
-    band: SALARY_BANDS.find((band) => band.country === country && band.level === level.id) ?? null,
+    band: findSalaryBand(level.id, country),
   }));
 }

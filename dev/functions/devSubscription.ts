@@ -12,7 +12,7 @@ const EXPIRED_SINCE_MS = 3 * 24 * 60 * 60 * 1000;
 const requestSchema = z.object({
   term: subscriptionTermSchema,
   state: z.enum(['active', 'expired', 'none']),
-  /** The app's current time, when its clock is shifted. The default is the server's. */
+  /** The app's current time, when its clock is shifted. */
   now: z.string().datetime().nullish(),
 });
 
@@ -24,21 +24,19 @@ export async function setCallerSubscription(call: IncomingCall): Promise<Subscri
     throw new HttpsError('invalid-argument', describeSchemaError(parseResult.error));
   }
 
-  const { term, state } = parseResult.data;
+  const { term, state, now } = parseResult.data;
   if (state === 'none') {
     await subscriptionReference.delete();
     return null;
   }
 
-  const now = new Date(parseResult.data.now ?? Date.now());
-  const subscription: Subscription =
+  // The state must hold by the app's clock and by the server's.
+  const timestampsMs = [Date.now(), now ? Date.parse(now) : Date.now()];
+  const expiresAt =
     state === 'active'
-      ? { active: true, term, expiresAt: calculateExpiry(now, term) }
-      : {
-          active: false,
-          term,
-          expiresAt: new Date(now.getTime() - EXPIRED_SINCE_MS).toISOString(),
-        };
+      ? calculateExpiry(new Date(Math.max(...timestampsMs)), term)
+      : new Date(Math.min(...timestampsMs) - EXPIRED_SINCE_MS).toISOString();
+  const subscription = { active: state === 'active', term, expiresAt };
   await subscriptionReference.set(subscription);
   return subscription;
 }

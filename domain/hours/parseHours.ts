@@ -54,3 +54,8 @@ export function parseHours(text: string): number | null {
   const decimalHours = Number(`${integer.replace(/\D/, '')}.${decimals}`);
   return decimalHours + Number(minutes) / MINUTES_PER_HOUR + (VALUE_BY_FRACTION[fraction] ?? 0);
 }
+
+/** The text that prefills an hours field. `parseHours` reads it back in every locale. */
+export function formatHoursInput(hours: number | null): string {
+  return hours === null ? '' : String(Number(hours.toFixed(2)));
+}

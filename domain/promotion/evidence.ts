@@ -55,3 +55,7 @@ export function groupEvidence(
   }
   return { skills, untaggedWins };
 }
+
+export function hasEvidence({ wins }: SkillEvidence): boolean {
+  return wins.length > 0;
+}

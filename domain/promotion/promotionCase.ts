@@ -2,22 +2,19 @@ import type { Milestone, PlanReview, SkillGap } from '@/domain/career/schemas';
 import { compareStrings } from '@/domain/text/compareStrings';
 import type { Win } from '@/domain/tools/schemas';
 
+import { type CasePeriod, isInPeriod } from './casePeriod';
 import { groupEvidence, resolveSkillIds } from './evidence';
-
-/** Both days are inclusive. */
-export interface CasePeriod {
-  firstDay: string;
-  lastDay: string;
-}
 
 /** Check-ins, diaries, scores and review notes are absent, so no wellbeing data can reach a case. */
 export interface CaseSource {
   period: CasePeriod;
   /** Oldest first. */
   wins: readonly Win[];
+  /** Of every plan, because a new target starts a new plan. */
   milestones: readonly Milestone[];
   planSkillGaps: readonly SkillGap[];
   skillIdMap: ReadonlyMap<string, string>;
+  /** Oldest first. */
   reviews: readonly Pick<PlanReview, 'date' | 'skillRatings'>[];
   includesUntaggedWins: boolean;
 }
@@ -30,8 +27,8 @@ export interface NumberedWin {
 
 export interface CaseCriterion {
   skill: string;
-  startRating: number;
-  endRating: number;
+  /** Null until the user has rated the skill. */
+  movement: { startRating: number; endRating: number } | null;
   requiredRating: number;
   /** The wins whose first tag is this skill. Each win is printed once. */
   wins: NumberedWin[];
@@ -51,10 +48,7 @@ export function countEvidence({ wins, crossReferences }: CaseCriterion): number 
   return wins.length + crossReferences.length;
 }
 
-function isInPeriod(day: string, { firstDay, lastDay }: CasePeriod): boolean {
-  return day >= firstDay && day <= lastDay;
-}
-
+/** Oldest first. A milestone that two plans share is listed once. */
 function listCompletedMilestones({ milestones, period }: CaseSource): PromotionCase['milestones'] {
   return milestones
     .flatMap(({ title, criterion, status, completedOn }) =>
@@ -62,22 +56,25 @@ function listCompletedMilestones({ milestones, period }: CaseSource): PromotionC
         ? { title, criterion, completedOn }
         : [],
     )
-    .sort((left, right) => compareStrings(left.completedOn, right.completedOn));
+    .sort((left, right) => compareStrings(left.completedOn, right.completedOn))
+    .filter(
+      ({ title }, index, completed) =>
+        completed.findIndex((other) => other.title === title) === index,
+    );
 }
 
 /** The rating on a day is the one that the next review started from, or else the current one. */
 function getSkillMovement(
   skillGap: SkillGap,
-  { reviews, period }: CaseSource,
-): Pick<CaseCriterion, 'startRating' | 'endRating'> {
-  const ratings = reviews
-    .flatMap(({ date, skillRatings }) =>
-      skillRatings
-        .filter(({ skillGapId }) => skillGapId === skillGap.id)
-        .map(({ previous }) => ({ date, previous })),
-    )
-    .sort((left, right) => compareStrings(left.date, right.date));
+  { reviews, period, skillIdMap }: CaseSource,
+): CaseCriterion['movement'] {
+  if (!skillGap.isSelfRated) return null;
 
+  const ratings = reviews.flatMap(({ date, skillRatings }) =>
+    skillRatings
+      .filter(({ skillGapId }) => skillIdMap.get(skillGapId) === skillGap.id)
+      .map(({ previous }) => ({ date, previous })),
+  );
   return {
     startRating: ratings.find(({ date }) => date >= period.firstDay)?.previous ?? skillGap.current,
     endRating: ratings.find(({ date }) => date > period.lastDay)?.previous ?? skillGap.current,
@@ -96,7 +93,11 @@ export function buildPromotionCase(source: CaseSource): PromotionCase {
       resolveSkillIds(win, skillIdMap).find((id) => skillIdMap.has(id)),
     ]),
   );
-  const groups = evidence.skills.map(({ skillGap, wins }) => ({
+  // The best-supported criteria lead the document.
+  const sortedSkills = [...evidence.skills].sort(
+    (left, right) => right.wins.length - left.wins.length,
+  );
+  const groups = sortedSkills.map(({ skillGap, wins }) => ({
     skillGap,
     printedWins: wins.filter((win) => firstSkillIdByWin.get(win) === skillGap.id),
     referencedWins: wins.filter((win) => firstSkillIdByWin.get(win) !== skillGap.id),
@@ -112,7 +113,7 @@ export function buildPromotionCase(source: CaseSource): PromotionCase {
     milestones: listCompletedMilestones(source),
     criteria: groups.map(({ skillGap, printedWins, referencedWins }) => ({
       skill: skillGap.skill,
-      ...getSkillMovement(skillGap, source),
+      movement: getSkillMovement(skillGap, source),
       requiredRating: skillGap.required,
       wins: printedWins.map(addWinNumber),
       crossReferences: referencedWins.map(getWinNumber).sort((left, right) => left - right),

@@ -18,3 +18,8 @@ export const salaryBandSchema = profileSchema
   });
 
 export type SalaryBand = z.infer<typeof salaryBandSchema>;
+
+/** The rise between the medians of two bands, as a whole percentage. */
+export function calculateIncreasePercent(lowerBand: SalaryBand, higherBand: SalaryBand): number {
+  return Math.round((100 * (higherBand.median - lowerBand.median)) / lowerBand.median);
+}

@@ -7,6 +7,7 @@ import type {
 } from '@/domain/ai/coachContext';
 import type { StepProposal } from '@/domain/ai/contracts';
 import { truncatePseudonymizedText } from '@/domain/ai/truncation';
+import { formatEmbeddedText } from '@/domain/career/formatEmbeddedText';
 import type { CatalogStep } from '@/domain/career/templateSchemas';
 import { normalizeStepText } from '@/domain/coach/adaptation';
 import { fitProposal, listAvailableDays } from '@/domain/coach/fitProposal';
@@ -29,9 +30,10 @@ function listAdaptedIdeas(
   day: ContextDay | undefined,
 ): StepIdea[] {
   const embeddedIdeas = (day?.tasks ?? []).slice(0, 1).map((task) => ({
-    text: embedded.text
-      .split('{task}')
-      .join(`“${truncatePseudonymizedText(task.title, MAX_SUBJECT_LENGTH)}”`),
+    text: formatEmbeddedText(
+      { embedded },
+      truncatePseudonymizedText(task.title, MAX_SUBJECT_LENGTH),
+    ),
     minutes: embedded.minutes,
     rationale: `This version is part of work that you have already planned. ${rationale}`,
     embeddedTaskId: task.id,

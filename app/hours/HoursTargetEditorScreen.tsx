@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/DateField';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
+import { Screen } from '@/components/Screen';
+import { useToday } from '@/context/ClockContext';
+import { getCurrentYearStart } from '@/domain/hours/billingYear';
+import { useHoursTargetEditor } from '@/hooks/hours/useHoursTargetEditor';
+import { formatDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+
+export function HoursTargetEditorScreen(): ReactElement {
+  const today = useToday();
+  const { hasTarget, control, lastOpeningDay, discardDialogProps, submitTarget, removeTarget } =
+    useHoursTargetEditor();
+
+  return (
+    <Screen
+      title={translate('hours.editor.title')}
+      leading="close"
+      footer={<Button label={translate('hours.editor.save')} onPress={submitTarget} />}
+    >
+      <FormTextField
+        control={control}
+        name="annualHours"
+        label={translate('hours.editor.annualHours')}
+        placeholder={translate('hours.editor.annualPlaceholder')}
+        keyboardType="decimal-pad"
+      />
+      <Controller
+        control={control}
+        name="yearStart"
+        render={({ field }) => (
+          <DateField
+            label={translate('hours.editor.yearStart')}
+            value={field.value}
+            maxDay={today}
+            onChange={(day) => field.onChange(getCurrentYearStart(day, today))}
+          />
+        )}
+      />
+      {lastOpeningDay !== null && (
+        <FormTextField
+          control={control}
+          name="openingHours"
+          label={translate('hours.editor.openingHours', { day: formatDay(lastOpeningDay) })}
+          hint={translate(hasTarget ? 'hours.editor.openingEditHint' : 'hours.editor.openingHint')}
+          keyboardType="numbers-and-punctuation"
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="plannedLeaveDays"
+        label={translate('hours.editor.leaveDays')}
+        hint={translate('hours.editor.leaveHint')}
+        keyboardType="decimal-pad"
+      />
+      {hasTarget && (
+        <Button label={translate('hours.editor.remove')} variant="danger" onPress={removeTarget} />
+      )}
+      <DiscardDialog {...discardDialogProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { EvidenceSummary } from '@/components/promotion/EvidenceSummary';
+import { SkillEvidenceRow } from '@/components/promotion/SkillEvidenceRow';
+import { hasEvidence } from '@/domain/promotion/evidence';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectCurrentPlan } from '@/store/career/careerSelectors';
+import { selectEvidence } from '@/store/promotion/evidenceSelectors';
+
+export function PromotionCaseScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const plan = useAppSelector(selectCurrentPlan);
+  const { skills, untaggedWins } = useAppSelector(selectEvidence);
+
+  if (!plan) {
+    return (
+      <Screen title={translate('promotion.title')} leading="back">
+        <EmptyState
+          icon="document-text-outline"
+          title={translate('promotion.noPlanTitle')}
+          message={translate('promotion.noPlanMessage')}
+          actionLabel={translate('promotion.noPlanAction')}
+          onAction={() => navigation.popTo('Tabs', { screen: 'Career' })}
+        />
+      </Screen>
+    );
+  }
+
+  const skillGroups = [
+    {
+      title: translate('promotion.withoutEvidence'),
+      entries: skills.filter((entry) => !hasEvidence(entry)),
+    },
+    { title: translate('promotion.withEvidence'), entries: skills.filter(hasEvidence) },
+  ].filter(({ entries }) => entries.length > 0);
+
+  return (
+    <Screen
+      title={translate('promotion.title')}
+      leading="back"
+      footer={
+        <Button
+          label={translate('promotion.exportAction')}
+          icon="share-outline"
+          onPress={() => navigation.navigate('CaseExport')}
+        />
+      }
+    >
+      <EvidenceSummary targetLevel={plan.targetLevel} skills={skills} />
+      {skillGroups.map(({ title, entries }) => (
+        <RowGroup key={title} title={title}>
+          {entries.map((entry) => (
+            <SkillEvidenceRow key={entry.skillGap.id} {...entry} />
+          ))}
+        </RowGroup>
+      ))}
+      <RowGroup>
+        {untaggedWins.length > 0 && (
+          <Row
+            icon="pricetags-outline"
+            title={translate('promotion.untaggedWins', { count: untaggedWins.length })}
+            subtitle={translate('promotion.untaggedHint')}
+            onPress={() => navigation.navigate('Wins', { isUntaggedOnly: true })}
+          />
+        )}
+        <Row
+          icon="add"
+          title={translate('promotion.addCriterion')}
+          subtitle={translate('promotion.addCriterionHint')}
+          onPress={() => navigation.navigate('SkillEditor')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

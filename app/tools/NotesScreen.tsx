@@ -1,0 +1,99 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { TextField } from '@/components/TextField';
+import { VStack } from '@/components/VStack';
+import { NoteList } from '@/components/tools/NoteList';
+import { type NoteFilter, searchNoteCards } from '@/domain/tools/notes';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectNoteCards } from '@/store/tools/noteSelectors';
+
+const NOTE_FILTERS: readonly NoteFilter[] = ['all', 'win', 'diary', 'step'];
+
+export function NotesScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const allCards = useAppSelector(selectNoteCards);
+  const [filter, setFilter] = useState<NoteFilter>('all');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const cards = searchNoteCards(allCards, filter, deferredQuery);
+
+  function clearFilters(): void {
+    setFilter('all');
+    setQuery('');
+  }
+
+  const header = (
+    <VStack gap="xs">
+      <TextField
+        label={translate('tools.notes.search')}
+        placeholder={translate('tools.notes.search')}
+        isLabelHidden
+        icon="search"
+        value={query}
+        onChangeText={setQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        trailing={
+          query === '' ? undefined : (
+            <IconButton
+              icon="close-circle"
+              color="textMuted"
+              accessibilityLabel={translate('tools.notes.clearSearch')}
+              onPress={() => setQuery('')}
+            />
+          )
+        }
+      />
+      <SegmentedControl
+        accessibilityLabel={translate('tools.notes.filterLabel')}
+        options={NOTE_FILTERS.map((value) => ({
+          value,
+          label: translate(`tools.notes.filters.${value}`),
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </VStack>
+  );
+  const emptyState =
+    allCards.length === 0 ? (
+      <EmptyState
+        icon="albums-outline"
+        title={translate('tools.notes.emptyTitle')}
+        message={translate('tools.notes.emptyMessage')}
+        actionLabel={translate('tools.wins.add')}
+        onAction={() => navigation.navigate('WinEditor')}
+      />
+    ) : (
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title={translate('tools.notes.noMatchTitle')}
+        message={translate('tools.notes.noMatchMessage')}
+        actionLabel={translate('tools.notes.showAll')}
+        onAction={clearFilters}
+      />
+    );
+
+  return (
+    <Screen
+      title={translate('tools.notes.title')}
+      subtitle={
+        allCards.length > 0 ? translate('tools.notes.count', { count: cards.length }) : undefined
+      }
+      leading="back"
+      header={allCards.length > 0 && header}
+      isScrollable={false}
+    >
+      {/* The key returns the list to its top when the results change. */}
+      <NoteList key={`${filter}/${deferredQuery}`} cards={cards} emptyState={emptyState} />
+    </Screen>
+  );
+}

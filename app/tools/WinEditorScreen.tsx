@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/DateField';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
+import { Screen } from '@/components/Screen';
+import { SkillTagField } from '@/components/tools/SkillTagField';
+import { useToday } from '@/context/ClockContext';
+import { useWinEditor } from '@/hooks/tools/useWinEditor';
+import { translate } from '@/i18n/translate';
+
+export function WinEditorScreen(): ReactElement {
+  const today = useToday();
+  const { isNew, control, discardDialogProps, submitWin, deleteWin } = useWinEditor();
+
+  return (
+    <Screen
+      title={translate(isNew ? 'tools.winEditor.newTitle' : 'tools.winEditor.editTitle')}
+      leading="close"
+      footer={<Button label={translate('tools.winEditor.save')} onPress={submitWin} />}
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label={translate('tools.winEditor.textLabel')}
+        placeholder={translate('tools.winEditor.textPlaceholder')}
+        autoFocus={isNew}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="skillGapIds"
+        render={({ field, fieldState }) => (
+          <SkillTagField
+            skillGapIds={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="result"
+        label={translate('tools.winEditor.resultLabel')}
+        placeholder={translate('tools.winEditor.resultPlaceholder')}
+      />
+      <FormTextField
+        control={control}
+        name="witness"
+        label={translate('tools.winEditor.witnessLabel')}
+        placeholder={translate('tools.winEditor.witnessPlaceholder')}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <DateField
+            label={translate('tools.winEditor.dateLabel')}
+            value={field.value}
+            maxDay={today}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {!isNew && (
+        <Button label={translate('tools.winEditor.delete')} variant="danger" onPress={deleteWin} />
+      )}
+      <DiscardDialog {...discardDialogProps} />
+    </Screen>
+  );
+}

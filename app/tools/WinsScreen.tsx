@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { NoteList } from '@/components/tools/NoteList';
+import { buildNoteCards } from '@/domain/tools/notes';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectEvidence } from '@/store/promotion/evidenceSelectors';
+import { selectRecords } from '@/store/records/recordSelectors';
+
+/** Lists every win, or the evidence for one skill, or the wins that have no skill yet. */
+export function WinsScreen(): ReactElement {
+  const { skillGapId, isUntaggedOnly = false } = useRouteParams<'Wins'>() ?? {};
+  const navigation = useAppNavigation();
+  const allWins = useAppSelector((state) => selectRecords(state, 'wins'));
+  const { skills, untaggedWins } = useAppSelector(selectEvidence);
+
+  const skillEvidence = skills.find(({ skillGap }) => skillGap.id === skillGapId);
+  const wins = isUntaggedOnly ? untaggedWins : (skillEvidence?.wins ?? allWins);
+
+  function openEditor(): void {
+    navigation.navigate('WinEditor', { skillGapId });
+  }
+
+  const emptyState = isUntaggedOnly ? (
+    <EmptyState
+      icon="checkmark-done"
+      title={translate('tools.wins.allTaggedTitle')}
+      message={translate('tools.wins.allTaggedMessage')}
+      actionLabel={translate('common.done')}
+      onAction={() => navigation.goBack()}
+    />
+  ) : (
+    <EmptyState
+      icon="trophy-outline"
+      title={translate('tools.wins.emptyTitle')}
+      message={translate('tools.wins.emptyMessage')}
+      actionLabel={translate('tools.wins.add')}
+      onAction={openEditor}
+    />
+  );
+
+  return (
+    <Screen
+      title={translate('tools.wins.title')}
+      subtitle={isUntaggedOnly ? translate('tools.wins.untagged') : skillEvidence?.skillGap.skill}
+      leading="back"
+      actions={
+        wins.length > 0 && (
+          <IconButton
+            icon="add"
+            variant="accent"
+            accessibilityLabel={translate('tools.wins.add')}
+            onPress={openEditor}
+          />
+        )
+      }
+      isScrollable={false}
+    >
+      <NoteList cards={buildNoteCards(wins, [], [])} emptyState={emptyState} />
+    </Screen>
+  );
+}

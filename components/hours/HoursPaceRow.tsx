@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/Row';
+import { formatPaceStatus } from '@/components/hours/formatPaceStatus';
+import { useToday } from '@/context/ClockContext';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectHoursProgress } from '@/store/hours/hoursSelectors';
+
+export function HoursPaceRow(): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const progress = useAppSelector((state) => selectHoursProgress(state, today));
+
+  return (
+    <Row
+      icon="speedometer-outline"
+      title={translate('hours.title')}
+      subtitle={progress ? formatPaceStatus(progress.pace) : translate('hours.description')}
+      onPress={() => navigation.navigate('HoursPace')}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { HStack } from '@/components/HStack';
+import { StatTile } from '@/components/StatTile';
+import type { LevelSalary } from '@/content/salaryMarkets';
+import type { Profile } from '@/domain/profile/schemas';
+import { calculateIncreasePercent } from '@/domain/tools/salaryBand';
+import { formatSalary } from '@/i18n/formatSalary';
+import { translate } from '@/i18n/translate';
+
+interface SalaryComparisonProps extends Pick<Profile, 'currentLevel' | 'targetLevel'> {
+  levelSalaries: readonly LevelSalary[];
+}
+
+/** Omits the tile of a level that has no band. */
+export function SalaryComparison({
+  levelSalaries,
+  currentLevel,
+  targetLevel,
+}: SalaryComparisonProps): ReactElement | null {
+  const current = levelSalaries.find(({ level }) => level.id === currentLevel);
+  const target = levelSalaries.find(({ level }) => level.id === targetLevel);
+  if (!current?.band) return null;
+
+  return (
+    <HStack gap="sm" align="stretch">
+      <StatTile
+        label={translate('tools.market.currentMidpoint')}
+        value={formatSalary(current.band.median, current.band.currency)}
+        caption={current.level.label}
+        color="accent"
+      />
+      {target?.band && (
+        <StatTile
+          label={translate('tools.market.targetMidpoint')}
+          value={formatSalary(target.band.median, target.band.currency)}
+          caption={translate('tools.market.increase', {
+            level: target.level.label,
+            percent: calculateIncreasePercent(current.band, target.band),
+          })}
+          color="info"
+        />
+      )}
+    </HStack>
+  );
+}

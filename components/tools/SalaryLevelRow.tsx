@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { HStack } from '@/components/HStack';
+import { VStack } from '@/components/VStack';
+import { SalaryBandBar } from '@/components/tools/SalaryBandBar';
+import type { LevelSalary } from '@/content/salaryMarkets';
+import { formatSalary, formatSalaryRange } from '@/i18n/formatSalary';
+import { translate } from '@/i18n/translate';
+
+export type LevelMarker = 'current' | 'target';
+
+const TONE_BY_MARKER = { current: 'accent', target: 'info' } as const;
+
+interface SalaryLevelRowProps extends LevelSalary {
+  ticks: readonly number[];
+  marker: LevelMarker | undefined;
+}
+
+export function SalaryLevelRow({ level, band, ticks, marker }: SalaryLevelRowProps): ReactElement {
+  const midpointHint = band
+    ? translate('tools.market.midpoint', { amount: formatSalary(band.median, band.currency) })
+    : undefined;
+
+  return (
+    <VStack gap="xxs" accessible accessibilityHint={midpointHint}>
+      <HStack>
+        <HStack flex wrap>
+          <AppText variant="label" color={marker ? 'textPrimary' : 'textSecondary'}>
+            {level.label}
+          </AppText>
+          {marker && (
+            <Badge label={translate(`tools.market.${marker}`)} tone={TONE_BY_MARKER[marker]} />
+          )}
+        </HStack>
+        <AppText variant={marker ? 'label' : 'secondary'}>
+          {band ? formatSalaryRange(band) : translate('tools.market.profitShare')}
+        </AppText>
+      </HStack>
+      {band ? (
+        <SalaryBandBar
+          band={band}
+          ticks={ticks}
+          color={marker ? TONE_BY_MARKER[marker] : 'textMuted'}
+        />
+      ) : (
+        <AppText variant="caption">{translate('tools.market.profitShareNote')}</AppText>
+      )}
+    </VStack>
+  );
+}

@@ -1,0 +1,165 @@
+// The wording of a promotion case. The HTML and the plain-text renderer both print this model, so
+// names are replaced in one module.
+import { getLevelLabel } from '@/content/career/ladders';
+import type { CareerPlan } from '@/domain/career/schemas';
+import type { ProtectedName } from '@/domain/privacy/protectedName';
+import { pseudonymizeText } from '@/domain/privacy/pseudonymizer';
+import type { Profile } from '@/domain/profile/schemas';
+import {
+  type CaseCriterion,
+  countEvidence,
+  type NumberedWin,
+  type PromotionCase,
+} from '@/domain/promotion/promotionCase';
+import { formatDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+
+export interface LabeledValue {
+  label: string;
+  value: string;
+}
+
+export interface CaseExample {
+  number: number;
+  month: string;
+  text: string;
+  details: LabeledValue[];
+}
+
+export interface EvidenceGroup {
+  title: string;
+  examples: CaseExample[];
+  /** Empty without cross-references. */
+  reference: string;
+}
+
+export type SkillRow = Pick<CaseCriterion, 'skill' | 'movement' | 'requiredRating'> & {
+  evidenceCount: number;
+};
+
+/** An empty string or list is not printed. */
+export interface CaseDocument {
+  title: string;
+  candidateName: string;
+  facts: LabeledValue[];
+  statement: string;
+  milestones: { month: string; title: string }[];
+  skillRows: SkillRow[];
+  evidenceGroups: EvidenceGroup[];
+  untaggedTitle: string;
+  untaggedExamples: CaseExample[];
+  footnote: string;
+}
+
+interface CaseDocumentInput {
+  promotionCase: PromotionCase;
+  profile: Profile;
+  goal: Pick<CareerPlan, 'currentLevel' | 'targetLevel' | 'promotionDate'>;
+  candidateName: string;
+  statement: string;
+  namesToReplace: readonly ProtectedName[];
+}
+
+function omitEmptyValues(entries: LabeledValue[]): LabeledValue[] {
+  return entries.filter(({ value }) => value !== '');
+}
+
+function listFacts({
+  promotionCase: { period },
+  profile,
+  goal,
+  namesToReplace,
+}: CaseDocumentInput): LabeledValue[] {
+  const isLawyer = profile.profession === 'lawyer';
+  const areasField = isLawyer ? 'practiceAreas' : 'focusAreas';
+  const level = getLevelLabel(goal.currentLevel, profile.country);
+
+  return omitEmptyValues([
+    {
+      label: translate('promotion.document.currentLevel'),
+      value:
+        isLawyer && profile.pqeYears
+          ? translate('promotion.document.levelWithPqe', { level, count: profile.pqeYears })
+          : level,
+    },
+    {
+      label: translate(`promotion.document.${areasField}`),
+      value: pseudonymizeText(profile[areasField].join('; '), namesToReplace),
+    },
+    {
+      label: translate('promotion.document.period'),
+      value: translate('promotion.document.periodRange', {
+        firstDay: formatDay(period.firstDay, 'withYear'),
+        lastDay: formatDay(period.lastDay, 'withYear'),
+      }),
+    },
+    {
+      label: translate('promotion.document.promotionDate'),
+      value: goal.promotionDate ? formatDay(goal.promotionDate, 'monthYear') : '',
+    },
+  ]);
+}
+
+function listExamples(
+  wins: readonly NumberedWin[],
+  namesToReplace: readonly ProtectedName[],
+): CaseExample[] {
+  const resultLabel = translate('promotion.document.result');
+  const witnessLabel = translate('promotion.document.witness');
+
+  return wins.map(({ number, win }) => ({
+    number,
+    month: formatDay(win.date, 'monthYear'),
+    text: pseudonymizeText(win.text, namesToReplace),
+    details: omitEmptyValues([
+      { label: resultLabel, value: win.result ?? '' },
+      { label: witnessLabel, value: win.witness ?? '' },
+    ]).map(({ label, value }) => ({ label, value: pseudonymizeText(value, namesToReplace) })),
+  }));
+}
+
+function formatReference({ wins, crossReferences }: CaseCriterion): string {
+  if (crossReferences.length === 0) return '';
+  return translate(wins.length > 0 ? 'promotion.document.seeAlso' : 'promotion.document.see', {
+    count: crossReferences.length,
+    numbers: crossReferences.join(', '),
+  });
+}
+
+export function buildCaseDocument(input: CaseDocumentInput): CaseDocument {
+  const { promotionCase, profile, goal, namesToReplace } = input;
+  const supportedCriteria = promotionCase.criteria.filter(
+    (criterion) => countEvidence(criterion) > 0,
+  );
+
+  return {
+    title: translate('promotion.document.title', {
+      level: getLevelLabel(goal.targetLevel, profile.country),
+    }),
+    candidateName: input.candidateName.trim(),
+    facts: listFacts(input),
+    statement: pseudonymizeText(input.statement.trim(), namesToReplace),
+    milestones: promotionCase.milestones.map(({ title, completedOn }) => ({
+      month: formatDay(completedOn, 'monthYear'),
+      title: pseudonymizeText(title, namesToReplace),
+    })),
+    skillRows: promotionCase.criteria.map((criterion) => ({
+      skill: pseudonymizeText(criterion.skill, namesToReplace),
+      movement: criterion.movement,
+      requiredRating: criterion.requiredRating,
+      evidenceCount: countEvidence(criterion),
+    })),
+    evidenceGroups: supportedCriteria.map((criterion) => ({
+      title: pseudonymizeText(criterion.skill, namesToReplace),
+      examples: listExamples(criterion.wins, namesToReplace),
+      reference: formatReference(criterion),
+    })),
+    untaggedTitle: translate(
+      supportedCriteria.length > 0
+        ? 'promotion.document.furtherAchievements'
+        : 'promotion.document.achievements',
+    ),
+    untaggedExamples: listExamples(promotionCase.untaggedWins, namesToReplace),
+    footnote: namesToReplace.length > 0 ? translate('promotion.document.codeNameNote') : '',
+  };
+}
