@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES, type CollectionName } from '@/domain/records/collections';
+import { sendWithTimeout } from '@/services/network/sendWithTimeout';
 import type {
   AccountRevisions,
   RemoteDocument,
@@ -7,7 +8,6 @@ import type {
 import type { RecordChange } from '@/store/records/recordTypes';
 
 import { mergeDocuments } from './mergeDocuments';
-import { sendWithTimeout } from './sendWithTimeout';
 import { pullCompleted, type PullResult } from './syncActions';
 import type { SyncContext } from './syncContext';
 import { firstPullProgressed } from './syncStatusSlice';

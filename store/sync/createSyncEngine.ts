@@ -16,7 +16,7 @@ export interface SyncEngine {
 
 interface SyncEngineOptions {
   uid: string;
-  services: Pick<Services, 'remote' | 'clock'>;
+  services: Pick<Services, 'remoteRecords' | 'clock'>;
   store: Pick<SyncContext, 'dispatch' | 'getState'>;
 }
 
@@ -28,7 +28,7 @@ export function createSyncEngine({
 }: SyncEngineOptions): SyncEngine {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const context: SyncContext = { uid, remote: services.remote, signal, dispatch, getState };
+  const context: SyncContext = { uid, remote: services.remoteRecords, signal, dispatch, getState };
 
   let activeRun: Promise<SyncResult> | null = null;
   let failureCount = 0;

@@ -1,9 +1,9 @@
+import { sendWithTimeout } from '@/services/network/sendWithTimeout';
 import { MAX_BATCH_RECORD_COUNT, type RemoteWrite } from '@/services/remote/remoteRecordService';
 import { entryRefused, getOutboxKey, type OutboxEntry } from '@/store/records/outboxSlice';
 import { findRecord } from '@/store/records/partitions';
 import { pickFields } from '@/store/records/recordFields';
 
-import { sendWithTimeout } from './sendWithTimeout';
 import { batchCommitted, tombstoneFound } from './syncActions';
 import type { SyncContext } from './syncContext';
 

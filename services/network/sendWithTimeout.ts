@@ -6,9 +6,9 @@ export const REQUEST_TIMEOUT_MS = 20_000;
  */
 export async function sendWithTimeout<Result>(
   sendRequest: () => Promise<Result>,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Result> {
-  if (signal.aborted) throw new Error('Request not sent: signal is aborted');
+  if (signal?.aborted) throw new Error('Request not sent: signal is aborted');
 
   let interrupt = (): void => undefined;
   const interruption = new Promise<never>((_resolve, reject) => {
@@ -16,11 +16,11 @@ export async function sendWithTimeout<Result>(
       reject(new Error(`Request aborted, or timed out after ${REQUEST_TIMEOUT_MS} ms`));
   });
   const timeoutId = setTimeout(interrupt, REQUEST_TIMEOUT_MS);
-  signal.addEventListener('abort', interrupt);
+  signal?.addEventListener('abort', interrupt);
   try {
     return await Promise.race([sendRequest(), interruption]);
   } finally {
     clearTimeout(timeoutId);
-    signal.removeEventListener('abort', interrupt);
+    signal?.removeEventListener('abort', interrupt);
   }
 }
