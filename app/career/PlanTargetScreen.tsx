@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { LevelChoices } from '@/components/career/LevelChoices';
 import { ChipGroup } from '@/components/ChipGroup';
+import { ChoiceGroup } from '@/components/ChoiceGroup';
+import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
 import {
   getDefaultTargetLevelId,
@@ -62,12 +63,18 @@ export function PlanTargetScreen(): ReactElement {
         </>
       )}
       {targetLevels.length > 0 ? (
-        <LevelChoices
-          title={translate('career.target.nextTarget')}
-          levels={targetLevels}
-          selectedLevelId={levels.targetLevel}
-          onSelect={(levelId) => setLevels({ ...levels, targetLevel: levelId })}
-        />
+        <Field label={translate('career.target.nextTarget')}>
+          <ChoiceGroup
+            accessibilityLabel={translate('career.target.nextTarget')}
+            options={targetLevels.map(({ id, label, hint }) => ({
+              value: id,
+              title: label,
+              description: hint,
+            }))}
+            value={levels.targetLevel}
+            onChange={(levelId) => setLevels({ ...levels, targetLevel: levelId })}
+          />
+        </Field>
       ) : (
         <Banner tone="accent" icon="ribbon-outline" message={translate('career.target.topLevel')} />
       )}
