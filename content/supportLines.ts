@@ -95,6 +95,9 @@ const SUPPORT_BY_COUNTRY: Record<string, CountrySupport> = {
   },
 };
 
+/** For a country without an entry. Most mobile networks route it to the local services. */
+export const DEFAULT_EMERGENCY_NUMBER = '112';
+
 /** ISO 3166 alpha-2 codes. */
 export const SUPPORT_COUNTRY_CODES = Object.keys(SUPPORT_BY_COUNTRY);
 

@@ -1,8 +1,14 @@
+import { z } from 'zod/v3';
+
+import { noteSchema } from '@/domain/records/fieldSchemas';
 import { getMinutesSinceDayStart } from '@/domain/time/timeOfDay';
 
 import { mapFactors } from './burnoutScore';
-import type { BurnoutInputs, CheckIn } from './schemas';
+import { type BurnoutInputs, burnoutInputsSchema, type CheckIn } from './schemas';
 
+export const checkInFormSchema = z.object({ inputs: burnoutInputsSchema, note: noteSchema });
+
+export type CheckInFormValues = z.infer<typeof checkInFormSchema>;
 export type CheckInSlot = CheckIn['slot'];
 
 /** From this time a check-in opens on the evening slot. */
@@ -37,14 +43,18 @@ export function getDueCheckInSlot(
   return dayCheckIns.some((checkIn) => checkIn.slot === slot) ? null : slot;
 }
 
-/** Returns the slot's saved inputs, or the defaults with the sleep from the day's other slot. */
-export function getInitialCheckInInputs(
+/** Sleep is the same all day, so it is taken from a check-in that the day already has. */
+export function getDefaultInputs(dayCheckIns: readonly CheckIn[]): BurnoutInputs {
+  return { ...DEFAULT_INPUTS, sleepHours: dayCheckIns[0]?.sleepHours ?? DEFAULT_INPUTS.sleepHours };
+}
+
+export function getCheckInFormValues(
   dayCheckIns: readonly CheckIn[],
   slot: CheckInSlot,
-): BurnoutInputs {
+): CheckInFormValues {
   const savedCheckIn = dayCheckIns.find((checkIn) => checkIn.slot === slot);
-  if (savedCheckIn) return mapFactors((factor) => savedCheckIn[factor]);
-  return { ...DEFAULT_INPUTS, sleepHours: dayCheckIns[0]?.sleepHours ?? DEFAULT_INPUTS.sleepHours };
+  if (!savedCheckIn) return { inputs: getDefaultInputs(dayCheckIns), note: '' };
+  return { inputs: mapFactors((factor) => savedCheckIn[factor]), note: savedCheckIn.note ?? '' };
 }
 
 function isAtOrAfter(time: string, startTime: string): boolean {

@@ -2,8 +2,12 @@ import { z } from 'zod/v3';
 
 import { daySchema, idSchema, instantSchema, noteSchema } from '@/domain/records/fieldSchemas';
 
-export const scaleValueSchema = z.number().int().min(0).max(10);
-export const sleepHoursSchema = z.number().min(0).max(14);
+export const MAX_SCALE_VALUE = 10;
+export const MAX_SLEEP_HOURS = 14;
+export const SLEEP_STEP_HOURS = 0.5;
+
+export const scaleValueSchema = z.number().int().min(0).max(MAX_SCALE_VALUE);
+export const sleepHoursSchema = z.number().min(0).max(MAX_SLEEP_HOURS);
 
 export const burnoutInputsSchema = z.object({
   energy: scaleValueSchema,

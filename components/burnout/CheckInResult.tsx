@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { TextLink } from '@/components/TextLink';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { translate } from '@/i18n/translate';
+
+import { DayScoreCard } from './DayScoreCard';
+import { HighScoreNotice } from './HighScoreNotice';
+import { ScoreBreakdownCard } from './ScoreBreakdownCard';
+
+export function CheckInResult({ day }: { day: string }): ReactElement {
+  const navigation = useAppNavigation();
+
+  return (
+    <Screen
+      leading="close"
+      title={translate('burnout.checkIn.resultTitle')}
+      footer={<Button label={translate('common.done')} onPress={navigation.goBack} />}
+    >
+      <DayScoreCard day={day} />
+      <HighScoreNotice day={day} />
+      <ScoreBreakdownCard day={day} />
+      <TextLink
+        label={translate('burnout.checkIn.viewHistory')}
+        isCentered
+        // Returns to the history if the check-in was opened from it, and otherwise replaces this modal.
+        onPress={() => navigation.popTo('BurnoutHistory')}
+      />
+    </Screen>
+  );
+}

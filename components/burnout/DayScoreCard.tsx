@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { HStack } from '@/components/HStack';
+import { Icon } from '@/components/Icon';
+import { VStack } from '@/components/VStack';
+import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { formatDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+import { selectDayScore } from '@/store/burnout/burnoutSelectors';
+
+import { BAND_COLORS } from './bandColors';
+import { ScoreGauge } from './ScoreGauge';
+
+interface DayScoreCardProps {
+  day: string;
+  onPress?: () => void;
+}
+
+function describeScore(score: number | null, day: string): string {
+  if (score === null) return `${translate('burnout.score')}, ${translate('burnout.noScore')}`;
+  const band = translate(`burnout.bands.${getBurnoutBand(score)}`);
+  return translate('burnout.scoreSummary', { score, band, day: formatDay(day, 'long') });
+}
+
+export function DayScoreCard({ day, onPress }: DayScoreCardProps): ReactElement {
+  const score = useAppSelector((state) => selectDayScore(state, day));
+  const band = score === null ? null : getBurnoutBand(score);
+  const summary = describeScore(score, day);
+  // A pressable card is already one element for screen readers.
+  const groupProps = onPress ? {} : { accessible: true, 'aria-label': summary };
+
+  return (
+    <Card onPress={onPress} accessibilityLabel={summary}>
+      <HStack gap="md" {...groupProps}>
+        <ScoreGauge score={score} />
+        <VStack gap="xxs" flex>
+          <HStack gap="none">
+            <AppText variant="overline" flex>
+              {translate('burnout.score')}
+            </AppText>
+            {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
+          </HStack>
+          {band ? (
+            <AppText
+              variant="title"
+              color={BAND_COLORS[band]}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {translate(`burnout.bands.${band}`)}
+            </AppText>
+          ) : (
+            <AppText variant="cardTitle">{translate('burnout.noScore')}</AppText>
+          )}
+          <AppText variant="secondary">
+            {band ? formatDay(day, 'long') : translate('burnout.noScoreHint')}
+          </AppText>
+        </VStack>
+      </HStack>
+    </Card>
+  );
+}

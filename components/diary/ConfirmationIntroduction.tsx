@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { VStack } from '@/components/VStack';
+import { BURNOUT_FACTORS } from '@/domain/burnout/burnoutScore';
+import type { DiaryEntry } from '@/domain/diary/schemas';
+import { useAnalysisAvailability } from '@/hooks/diary/useAnalysisAvailability';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { translate } from '@/i18n/translate';
+
+/** Says where the sliders' values came from, and which of them the user still has to set. */
+export function ConfirmationIntroduction({ entry }: { entry: DiaryEntry }): ReactElement {
+  const navigation = useAppNavigation();
+  const availability = useAnalysisAvailability();
+  const isAnalysed = entry.status === 'analysed';
+  const missingFactorNames = BURNOUT_FACTORS.filter((factor) => entry[factor] === null).map(
+    (factor) => translate(`burnout.factors.${factor}.name`).toLowerCase(),
+  );
+
+  return (
+    <>
+      {!isAnalysed && availability === 'lapsed' && (
+        <Banner
+          tone="neutral"
+          icon="lock-closed-outline"
+          message={translate('diary.analysis.lapsed')}
+          actionLabel={translate('billing.seePlans')}
+          onAction={() => navigation.navigate('Paywall')}
+        />
+      )}
+      <VStack gap="xxs">
+        <AppText role="heading" variant="cardTitle">
+          {translate('diary.confirmation.title')}
+        </AppText>
+        <AppText variant="secondary">
+          {translate(`diary.confirmation.${isAnalysed ? 'analysedHint' : 'manualHint'}`)}
+        </AppText>
+        {isAnalysed && missingFactorNames.length > 0 && (
+          <AppText variant="label" color="warning">
+            {translate('diary.confirmation.notMentioned', {
+              factors: missingFactorNames.join(', '),
+            })}
+          </AppText>
+        )}
+      </VStack>
+    </>
+  );
+}

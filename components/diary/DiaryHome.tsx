@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { BurnoutWarnings } from '@/components/burnout/BurnoutWarnings';
+import { CheckInPrompt } from '@/components/burnout/CheckInPrompt';
+import { DayScoreCard } from '@/components/burnout/DayScoreCard';
+import { HighScoreNotice } from '@/components/burnout/HighScoreNotice';
+import { HomeStepCard } from '@/components/coach/HomeStepCard';
+import { listContentStyle } from '@/components/Screen';
+import { useToday } from '@/context/ClockContext';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectLastWeekScores } from '@/store/burnout/burnoutSelectors';
+
+import { PendingDiaryCard } from './PendingDiaryCard';
+import { RecentEntries } from './RecentEntries';
+import { TodayDiaryCard } from './TodayDiaryCard';
+
+/** The scrolling body of Home in diary mode. `header` scrolls with it. */
+export function DiaryHome({ header }: { header: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  // Until today has a score, the gauge shows the latest one of the last week, with its date.
+  const scoreDay =
+    useAppSelector((state) => selectLastWeekScores(state, today).at(-1)?.date) ?? today;
+
+  return (
+    <ScrollView
+      contentContainerStyle={listContentStyle}
+      indicatorStyle="white"
+      keyboardShouldPersistTaps="handled"
+    >
+      {header}
+      <HomeStepCard />
+      <DayScoreCard day={scoreDay} onPress={() => navigation.navigate('BurnoutHistory')} />
+      <PendingDiaryCard />
+      <TodayDiaryCard />
+      <CheckInPrompt />
+      <BurnoutWarnings />
+      <HighScoreNotice day={scoreDay} />
+      <RecentEntries />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { useServices } from '@/context/ServicesContext';
+import type { Dictation } from '@/hooks/diary/useDictation';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { translate } from '@/i18n/translate';
+
+/** Says why dictation ended or cannot start, and offers the fix. */
+export function DictationBanner({ dictation }: { dictation: Dictation }): ReactElement | null {
+  const { links } = useServices();
+  const { notice, downloadModel } = dictation;
+  const message = notice && translate(`diary.notices.${notice}`);
+  useAnnouncement(message);
+  if (message === null) return null;
+
+  switch (notice) {
+    case 'permission_denied':
+      return (
+        <Banner
+          message={message}
+          actionLabel={translate('diary.notices.openSettings')}
+          onAction={links.openSystemSettings}
+        />
+      );
+    case 'model_missing':
+    case 'download_failed':
+      return (
+        <Banner
+          message={message}
+          actionLabel={translate('diary.notices.download')}
+          onAction={downloadModel}
+        />
+      );
+    case 'model_downloading':
+      // Android 13 only opens a system dialog, which the user may have cancelled.
+      return (
+        <Banner
+          tone="neutral"
+          message={message}
+          actionLabel={translate('common.tryAgain')}
+          onAction={downloadModel}
+        />
+      );
+    default:
+      return <Banner tone={notice === 'failed' ? 'warning' : 'neutral'} message={message} />;
+  }
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { HStack } from '@/components/HStack';
+import { ReplacementPreview } from '@/components/privacy/ReplacementPreview';
+import { TextField } from '@/components/TextField';
+import { DIARY_QUESTIONS } from '@/domain/diary/diaryDraft';
+import { transcriptSchema } from '@/domain/diary/schemas';
+import { useAnalysisAvailability } from '@/hooks/diary/useAnalysisAvailability';
+import { useDiaryDraft } from '@/hooks/diary/useDiaryDraft';
+import type { Dictation } from '@/hooks/diary/useDictation';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { getValidationMessage } from '@/i18n/validationMessages';
+import { submitDiary } from '@/store/diary/diaryThunks';
+
+import { DraftLayout } from './DraftLayout';
+import { QuestionChecklist } from './QuestionChecklist';
+
+interface DraftEditorProps {
+  dictation: Dictation;
+  onRecord: () => void;
+}
+
+/** The keyboard covers the checklist, so the field's hint names the next open question. */
+function describeNextQuestion(answered: boolean[]): string {
+  const question = DIARY_QUESTIONS[answered.indexOf(false)];
+  if (question === undefined) return translate('diary.draft.allAnswered');
+  return translate('diary.draft.nextQuestion', {
+    question: translate(`diary.questions.${question}`),
+  });
+}
+
+export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { draft, hasText, answered, setAnswered, setTranscript } = useDiaryDraft();
+  const willBeAnalysed = useAnalysisAvailability() === 'available';
+  const [wasSubmitRefused, setWasSubmitRefused] = useState(false);
+  const emptyError = wasSubmitRefused ? translate('diary.draft.empty') : undefined;
+
+  function submitDraft(): void {
+    const entryId = dispatch(submitDiary());
+    if (entryId === null) setWasSubmitRefused(true);
+    else navigation.replace('DiaryEntry', { entryId });
+  }
+
+  return (
+    <DraftLayout
+      dictation={dictation}
+      footer={
+        <HStack>
+          {dictation.isSupported && (
+            <Button
+              variant="neutral"
+              icon="mic-outline"
+              label={translate('diary.draft.record')}
+              onPress={onRecord}
+            />
+          )}
+          <Button flex label={translate('diary.draft.submit')} onPress={submitDraft} />
+        </HStack>
+      }
+    >
+      <TextField
+        label={translate('diary.draft.transcript')}
+        placeholder={translate('diary.draft.placeholder')}
+        hint={describeNextQuestion(answered)}
+        error={hasText ? getValidationMessage(transcriptSchema, draft.transcript) : emptyError}
+        value={draft.transcript}
+        onChangeText={setTranscript}
+        autoFocus={!hasText}
+        multiline
+        minLines={7}
+        maxLines={10}
+      />
+      {willBeAnalysed && <ReplacementPreview text={draft.transcript} />}
+      <QuestionChecklist answered={answered} onChange={setAnswered} />
+    </DraftLayout>
+  );
+}

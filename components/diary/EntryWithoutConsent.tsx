@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import type { DiaryEntry } from '@/domain/diary/schemas';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { setWellbeingConsent } from '@/store/profile/profileThunks';
+
+import { EntryLayout } from './EntryLayout';
+
+/** Without the wellbeing consent, an unconfirmed entry can be read and deleted but not scored. */
+export function EntryWithoutConsent({ entry }: { entry: DiaryEntry }): ReactElement {
+  const dispatch = useAppDispatch();
+
+  return (
+    <EntryLayout entry={entry}>
+      <Banner
+        tone="neutral"
+        icon="pulse-outline"
+        title={translate('privacy.consents.wellbeing.grantTitle')}
+        message={translate('privacy.consents.wellbeing.grantMessage')}
+        actionLabel={translate('privacy.consents.wellbeing.grant')}
+        onAction={() => dispatch(setWellbeingConsent(true))}
+      />
+    </EntryLayout>
+  );
+}

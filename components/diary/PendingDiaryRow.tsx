@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/Row';
+import { useNow, useToday } from '@/context/ClockContext';
+import type { DiaryEntry } from '@/domain/diary/schemas';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { formatRelativeDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+import { type AiRequestStatusName, selectAiRequestStatus } from '@/store/ai/aiSelectors';
+
+function describeStatus(entry: DiaryEntry, requestStatus: AiRequestStatusName | null): string {
+  if (entry.status === 'analysed') return translate('diary.home.analysed');
+  if (requestStatus === null) return translate('diary.home.needsInputs');
+  if (requestStatus === 'in_progress') return translate('ai.progress.analyseDiary');
+  return translate(`ai.status.${requestStatus}.title`);
+}
+
+export function PendingDiaryRow({ entry }: { entry: DiaryEntry }): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const today = useToday();
+  const requestStatus = useAppSelector((state) =>
+    selectAiRequestStatus(state, { kind: 'analyseDiary', recordId: entry.id }, now),
+  );
+
+  return (
+    <Row
+      icon={requestStatus === null ? 'options-outline' : 'time-outline'}
+      iconColor={requestStatus === null ? 'accent' : 'warning'}
+      title={translate('diary.home.entryTitle', { day: formatRelativeDay(entry.date, today) })}
+      subtitle={describeStatus(entry, requestStatus)}
+      onPress={() => navigation.navigate('DiaryEntry', { entryId: entry.id })}
+    />
+  );
+}

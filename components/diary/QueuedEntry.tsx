@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { AiRequestStatus } from '@/components/ai/AiRequestStatus';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import type { DiaryEntry } from '@/domain/diary/schemas';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { cancelDiaryAnalysis } from '@/store/diary/diaryThunks';
+
+import { EntryLayout } from './EntryLayout';
+
+export function QueuedEntry({ entry }: { entry: DiaryEntry }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+
+  return (
+    <EntryLayout
+      entry={entry}
+      footer={
+        <>
+          <AppText variant="caption" align="center">
+            {translate('diary.analysis.waitHint')}
+          </AppText>
+          <Button
+            variant="secondary"
+            label={translate('diary.analysis.fillInMyself')}
+            onPress={() => dispatch(cancelDiaryAnalysis(entry.id))}
+          />
+        </>
+      }
+    >
+      <AiRequestStatus
+        kind="analyseDiary"
+        recordId={entry.id}
+        onEdit={() => navigation.navigate('DiaryEditor', { entryId: entry.id })}
+      />
+    </EntryLayout>
+  );
+}

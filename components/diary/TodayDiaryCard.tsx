@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useToday } from '@/context/ClockContext';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectTodayDiaryStatus } from '@/store/diary/diarySelectors';
+
+export function TodayDiaryCard(): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const status = useAppSelector((state) => selectTodayDiaryStatus(state, today));
+
+  return (
+    <Card leadIn={translate('diary.home.today')} title={translate(`diary.home.${status}.title`)}>
+      <AppText variant="secondary">{translate(`diary.home.${status}.hint`)}</AppText>
+      <Button
+        icon="mic-outline"
+        variant={status === 'recorded' ? 'secondary' : 'primary'}
+        label={translate(`diary.home.${status}.action`)}
+        onPress={() => navigation.navigate('Diary')}
+      />
+    </Card>
+  );
+}
