@@ -1,7 +1,7 @@
-/** A path that climbs two steps towards a dot. The wordmark and the app icons both draw it. */
+/** An S-shaped path that climbs towards a dot. The wordmark and the app icons both draw it. */
 export const BRAND_MARK = {
   viewBoxSize: 100,
-  path: 'M8 88H24Q36 88 36 76V68Q36 56 48 56H52Q64 56 64 44V44',
-  strokeWidth: 15,
-  dot: { cx: 82, cy: 18, r: 13 },
+  path: 'M19 89H62a19 19 0 0 0 0-38H38a19 19 0 0 1 0-38H53',
+  strokeWidth: 18,
+  dot: { cx: 79, cy: 13, r: 11 },
 } as const;

@@ -16,7 +16,7 @@ const CURRENT_MILESTONE = { cx: 232, cy: 146 };
 const TARGET = { cx: 330, cy: 74 };
 const TARGET_RING_RADII = [28, 48, 68];
 
-/** The brand mark at full size: a path that climbs from one milestone to the next. */
+/** A path that climbs from one milestone to the next. */
 export function WelcomeIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.container}>
