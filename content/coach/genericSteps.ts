@@ -1,7 +1,7 @@
-import type { CatalogStep } from '@/domain/career/templateSchemas';
+import type { CandidateStep } from '@/domain/coach/builtInCoach';
 
 /** Steps for a milestone that the user wrote, or whose own catalog steps are used up. */
-export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
+export function buildGenericSteps(milestoneTitle: string): CandidateStep[] {
   const milestone = `“${milestoneTitle}”`;
   return [
     {
@@ -10,13 +10,12 @@ export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
         'A milestone with a clear finish and a first action is far easier to start in a full week.',
       minutes: 20,
       deepWork: true,
-      skill: null,
       smaller: {
         text: `With your first coffee, write one sentence that says when ${milestone} counts as done.`,
         minutes: 5,
       },
       embedded: {
-        text: `When you finish “{task}”, note one part of it that counts towards ${milestone}.`,
+        text: `When you finish {task}, note one part of it that counts towards ${milestone}.`,
         minutes: 5,
       },
     },
@@ -25,13 +24,12 @@ export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
       rationale: 'Someone who did this recently knows which parts were noticed and which were not.',
       minutes: 20,
       deepWork: false,
-      skill: null,
       smaller: {
         text: `Before lunch, message a colleague one level up with one question about ${milestone}.`,
         minutes: 5,
       },
       embedded: {
-        text: `While you work on “{task}”, ask the most senior person involved for one tip on ${milestone}.`,
+        text: `While you work on {task}, ask the most senior person involved for one tip on ${milestone}.`,
         minutes: 5,
       },
     },
@@ -41,13 +39,12 @@ export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
         'Work is handed out in passing, and it goes to the people who have said what they want.',
       minutes: 15,
       deepWork: false,
-      skill: null,
       smaller: {
         text: `Before you log off, send your supervisor two lines asking for ten minutes on ${milestone}.`,
         minutes: 5,
       },
       embedded: {
-        text: `When you hand over “{task}”, add one line saying that you want more work towards ${milestone}.`,
+        text: `When you hand over {task}, add one line saying that you want more work towards ${milestone}.`,
         minutes: 5,
       },
     },
@@ -57,13 +54,12 @@ export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
         'A rough draft gives other people something to react to, which an intention does not.',
       minutes: 45,
       deepWork: true,
-      skill: null,
       smaller: {
         text: `At the start of your focus hours, list five bullet points for the next piece of ${milestone}.`,
         minutes: 10,
       },
       embedded: {
-        text: `As you close “{task}”, save one passage or idea that you can reuse for ${milestone}.`,
+        text: `As you close {task}, save one passage or idea that you can reuse for ${milestone}.`,
         minutes: 5,
       },
     },
@@ -72,13 +68,12 @@ export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
       rationale: 'Feedback now is cheaper than the same feedback at your review.',
       minutes: 20,
       deepWork: false,
-      skill: null,
       smaller: {
         text: `After your last meeting, choose who should judge ${milestone} and ask them for a short slot.`,
         minutes: 5,
       },
       embedded: {
-        text: `When “{task}” is reviewed, ask for one thing to do differently with ${milestone} in mind.`,
+        text: `When {task} is reviewed, ask for one thing to do differently with ${milestone} in mind.`,
         minutes: 5,
       },
     },
@@ -87,13 +82,12 @@ export function buildGenericSteps(milestoneTitle: string): CatalogStep[] {
       rationale: 'Committees weigh dated examples, and the details fade within weeks.',
       minutes: 20,
       deepWork: false,
-      skill: null,
       smaller: {
         text: `Before you log off, log one recent result that supports ${milestone} as a win.`,
         minutes: 5,
       },
       embedded: {
-        text: `Straight after “{task}”, log what it shows about ${milestone} and who saw it.`,
+        text: `Straight after {task}, log what it shows about ${milestone} and who saw it.`,
         minutes: 5,
       },
     },

@@ -4,7 +4,7 @@ import { buildEvidenceStep, buildSponsorStep } from '@/content/coach/personalSte
 import type { CoachContext } from '@/domain/ai/coachContext';
 import type { Milestone } from '@/domain/career/schemas';
 import type { CatalogStep } from '@/domain/career/templateSchemas';
-import { listSkillsWithoutEvidence } from '@/domain/coach/builtInCoach';
+import { type CandidateStep, listSkillsWithoutEvidence } from '@/domain/coach/builtInCoach';
 
 const MAX_EVIDENCE_STEP_COUNT = 2;
 
@@ -16,7 +16,7 @@ function addEvidenceRationale(step: CatalogStep): CatalogStep {
 }
 
 /** Returns the steps that the on-device coach chooses from for `milestone`, best first. */
-export function listCandidateSteps(milestone: Milestone, context: CoachContext): CatalogStep[] {
+export function listCandidateSteps(milestone: Milestone, context: CoachContext): CandidateStep[] {
   const skills = listSkillsWithoutEvidence(context);
   const lacksEvidence = ({ skill }: CatalogStep): boolean =>
     skill !== null && skills.includes(skill);
@@ -30,7 +30,7 @@ export function listCandidateSteps(milestone: Milestone, context: CoachContext):
   ];
   const personalSteps = [
     ...context.sponsors.filter((sponsor) => sponsor.isOverdue).map(buildSponsorStep),
-    ...skills.slice(0, MAX_EVIDENCE_STEP_COUNT).map(buildEvidenceStep).map(addEvidenceRationale),
+    ...skills.slice(0, MAX_EVIDENCE_STEP_COUNT).map(buildEvidenceStep),
   ];
 
   // The two lists alternate, so that a long sponsor map does not displace the milestone.

@@ -1,20 +1,20 @@
 import type { ContextSponsor } from '@/domain/ai/coachContext';
-import type { CatalogStep } from '@/domain/career/templateSchemas';
+import type { CandidateStep } from '@/domain/coach/builtInCoach';
 
 /** A step for a `skill` that no win is tagged with. */
-export function buildEvidenceStep(skill: string): CatalogStep {
+export function buildEvidenceStep(skill: string): CandidateStep {
   return {
     text: `Before you log off, find the best recent example of “${skill}” in your sent mail. Log it as a win, with the result and who saw it.`,
-    rationale: 'A committee can only weigh what it is shown.',
+    rationale:
+      'Your case has no evidence for this yet, and a committee can only weigh what it is shown.',
     minutes: 15,
     deepWork: false,
-    skill,
     smaller: {
       text: `Before you log off, log one sentence about a time when you showed “${skill}”, as a win.`,
       minutes: 5,
     },
     embedded: {
-      text: `During “{task}”, look for one moment that shows “${skill}”, and log it as a win afterwards.`,
+      text: `During {task}, look for one moment that shows “${skill}”, and log it as a win afterwards.`,
       minutes: 5,
     },
   };
@@ -27,7 +27,7 @@ function getSponsorStepText({ name, stance }: ContextSponsor): string {
 }
 
 /** A step for a person on the sponsor map with whom contact is overdue. */
-export function buildSponsorStep(sponsor: ContextSponsor): CatalogStep {
+export function buildSponsorStep(sponsor: ContextSponsor): CandidateStep {
   const { name, daysSinceContact } = sponsor;
   const contactSummary =
     daysSinceContact === null
@@ -38,13 +38,12 @@ export function buildSponsorStep(sponsor: ContextSponsor): CatalogStep {
     rationale: `${contactSummary} People speak up for work that they have heard about recently.`,
     minutes: 15,
     deepWork: false,
-    skill: null,
     smaller: {
       text: `Before lunch, send ${name} two lines on a recent result and suggest a coffee next week.`,
       minutes: 5,
     },
     embedded: {
-      text: `When you finish “{task}”, tell ${name} in two lines what you took on and how it went.`,
+      text: `When you finish {task}, tell ${name} in two lines what you took on and how it went.`,
       minutes: 5,
     },
   };

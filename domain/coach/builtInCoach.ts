@@ -9,11 +9,13 @@ import type { CoachStep } from '@/domain/coach/schemas';
 
 const TASK_PLACEHOLDER = '{task}';
 
+export type CandidateStep = Omit<CatalogStep, 'skill'>;
+
 export interface BuiltInCoachInput {
   context: CoachContext;
   milestoneId: string;
   /** In order of preference. */
-  catalogSteps: readonly CatalogStep[];
+  candidateSteps: readonly CandidateStep[];
   /** Every earlier step of the account, oldest first. */
   earlierSteps: readonly CoachStep[];
   stepHistory: StepHistory;
@@ -21,66 +23,67 @@ export interface BuiltInCoachInput {
   firstPreferredDay: string;
 }
 
-function isEmbeddedForm(text: string, { embedded }: CatalogStep): boolean {
+function isEmbeddedForm(text: string, { embedded }: CandidateStep): boolean {
   return embedded.text.split(TASK_PLACEHOLDER).every((fragment) => text.includes(fragment));
 }
 
-function isFormOf(text: string, catalogStep: CatalogStep): boolean {
+function isFormOf(text: string, candidateStep: CandidateStep): boolean {
   return (
-    text === catalogStep.text ||
-    text === catalogStep.smaller.text ||
-    isEmbeddedForm(text, catalogStep)
+    text === candidateStep.text ||
+    text === candidateStep.smaller.text ||
+    isEmbeddedForm(text, candidateStep)
   );
 }
 
 /** Unused steps keep their order and come first. The others follow, least recently used first. */
-function sortByLastUse({ catalogSteps, earlierSteps }: BuiltInCoachInput): CatalogStep[] {
-  return catalogSteps
-    .map((catalogStep) => ({
-      catalogStep,
-      lastUseIndex: earlierSteps.findLastIndex(({ text }) => isFormOf(text, catalogStep)),
+function sortByLastUse({ candidateSteps, earlierSteps }: BuiltInCoachInput): CandidateStep[] {
+  return candidateSteps
+    .map((candidateStep) => ({
+      candidateStep,
+      lastUseIndex: earlierSteps.findLastIndex(({ text }) => isFormOf(text, candidateStep)),
     }))
     .sort((left, right) => left.lastUseIndex - right.lastUseIndex)
-    .map(({ catalogStep }) => catalogStep);
+    .map(({ candidateStep }) => candidateStep);
 }
 
 function listPreferredDays({ context, firstPreferredDay }: BuiltInCoachInput): ContextDay[] {
   return listAvailableDays(context.days).filter(({ day }) => day >= firstPreferredDay);
 }
 
-function buildFullForm(catalogStep: CatalogStep, input: BuiltInCoachInput): StepProposal {
+function buildFullForm(candidateStep: CandidateStep, input: BuiltInCoachInput): StepProposal {
   return {
-    text: catalogStep.text,
-    rationale: catalogStep.rationale,
+    text: candidateStep.text,
+    rationale: candidateStep.rationale,
     milestoneId: input.milestoneId,
-    minutes: catalogStep.minutes,
+    minutes: candidateStep.minutes,
     suggestedDay: listPreferredDays(input)[0]?.day ?? input.context.today,
-    deepWork: catalogStep.deepWork,
+    deepWork: candidateStep.deepWork,
     embeddedTaskId: null,
   };
 }
 
-function buildSmallerForm(catalogStep: CatalogStep, input: BuiltInCoachInput): StepProposal {
-  return { ...buildFullForm(catalogStep, input), ...catalogStep.smaller, deepWork: false };
+function buildSmallerForm(candidateStep: CandidateStep, input: BuiltInCoachInput): StepProposal {
+  return { ...buildFullForm(candidateStep, input), ...candidateStep.smaller, deepWork: false };
 }
 
 /** Returns null without a suitable task, or when the form was just tried with another task. */
 function buildEmbeddedForm(
-  catalogStep: CatalogStep,
+  candidateStep: CandidateStep,
   input: BuiltInCoachInput,
 ): StepProposal | null {
   const { chain, recentSteps } = input.stepHistory;
-  if ([...chain, ...recentSteps].some(({ text }) => isEmbeddedForm(text, catalogStep))) return null;
+  if ([...chain, ...recentSteps].some(({ text }) => isEmbeddedForm(text, candidateStep)))
+    return null;
 
-  const { minutes } = catalogStep.embedded;
+  const { minutes } = candidateStep.embedded;
   const taskDay = listPreferredDays(input).find(
     ({ freeMinutes, tasks }) => freeMinutes >= minutes && tasks.length > 0,
   );
   const task = taskDay?.tasks[0];
   if (!taskDay || !task) return null;
   return {
-    ...buildSmallerForm(catalogStep, input),
-    text: formatEmbeddedText(catalogStep, task.title),
+    ...buildSmallerForm(candidateStep, input),
+    text: formatEmbeddedText(candidateStep, task.title),
     minutes,
     suggestedDay: taskDay.day,
     embeddedTaskId: task.id,
@@ -88,9 +91,9 @@ function buildEmbeddedForm(
 }
 
 function listFirstAttempts(input: BuiltInCoachInput): StepProposal[] {
-  return sortByLastUse(input).flatMap((catalogStep) => {
-    const fullForm = buildFullForm(catalogStep, input);
-    const smallerForm = buildSmallerForm(catalogStep, input);
+  return sortByLastUse(input).flatMap((candidateStep) => {
+    const fullForm = buildFullForm(candidateStep, input);
+    const smallerForm = buildSmallerForm(candidateStep, input);
     const isFullFormFeasible = fitProposal(fullForm, input.context).minutes === fullForm.minutes;
     return isFullFormFeasible ? [fullForm, smallerForm] : [smallerForm];
   });
@@ -98,7 +101,7 @@ function listFirstAttempts(input: BuiltInCoachInput): StepProposal[] {
 
 /** The reduced forms of the missed step come first, then those of the other steps. */
 function listAdaptations(parentStep: CoachStep, input: BuiltInCoachInput): StepProposal[] {
-  const missedSteps = input.catalogSteps.filter((step) => isFormOf(parentStep.text, step));
+  const missedSteps = input.candidateSteps.filter((step) => isFormOf(parentStep.text, step));
   return [...missedSteps, ...sortByLastUse(input)]
     .flatMap((step) => [buildSmallerForm(step, input), buildEmbeddedForm(step, input)])
     .filter((proposal) => proposal !== null);
@@ -108,8 +111,8 @@ function listAdaptations(parentStep: CoachStep, input: BuiltInCoachInput): StepP
 export function proposeBuiltInStep(input: BuiltInCoachInput): StepProposal | null {
   const { context, stepHistory } = input;
   const parentStep = stepHistory.chain.at(-1);
-  const candidates = parentStep ? listAdaptations(parentStep, input) : listFirstAttempts(input);
-  const proposal = candidates.find(
+  const proposals = parentStep ? listAdaptations(parentStep, input) : listFirstAttempts(input);
+  const proposal = proposals.find(
     (candidate) => findRejectionReason(fitProposal(candidate, context), stepHistory) === null,
   );
   return proposal ?? null;

@@ -1,16 +1,18 @@
 import type { CoachMessage, CoachStep } from '@/domain/coach/schemas';
-import { type ActiveStep, compareByCreation, findActiveStep } from '@/domain/coach/stepLifecycle';
+import {
+  type ActiveStep,
+  type AnsweredStep,
+  compareByCreation,
+  findActiveStep,
+  isStepAnswered,
+} from '@/domain/coach/stepLifecycle';
 
 type RecordItem =
   | { type: 'message'; id: string; day: string; record: CoachMessage }
-  | { type: 'pastStep'; id: string; day: string; record: CoachStep }
+  | { type: 'pastStep'; id: string; day: string; record: AnsweredStep }
   | { type: 'activeStep'; id: string; day: string; record: ActiveStep };
 
-export type ConversationItem = RecordItem & { isFirstOfDay: boolean };
-
-function isStepAnswered({ state }: CoachStep): boolean {
-  return state !== 'proposed' && state !== 'scheduled' && state !== 'superseded';
-}
+export type ConversationItem = RecordItem & { isFirstOfDay: boolean; hasSupportLink: boolean };
 
 /** An active step from an earlier day moves to the start of today, where it stays visible. */
 function findActiveStepIndex(items: RecordItem[], activeStep: ActiveStep, today: string): number {
@@ -50,6 +52,11 @@ export function buildConversation(
   }
 
   return items
-    .map((item, index) => ({ ...item, isFirstOfDay: item.day !== items[index - 1]?.day }))
+    .map((item, index) => ({
+      ...item,
+      isFirstOfDay: item.day !== items[index - 1]?.day,
+      // A flagged message and its flagged reply share one link.
+      hasSupportLink: item.record.isCrisisDetected && !items[index + 1]?.record.isCrisisDetected,
+    }))
     .reverse();
 }

@@ -37,6 +37,9 @@ export const coachStepSchema = z.object({
   createdAt: instantSchema,
 });
 
+/** The fields that the user can edit. */
+export const stepFieldsSchema = coachStepSchema.pick({ text: true, minutes: true, deepWork: true });
+
 export const coachMessageSchema = z.object({
   id: idSchema,
   date: daySchema,
@@ -57,5 +60,6 @@ export const replyReportSchema = z.object({
 
 export type Provenance = z.infer<typeof provenanceSchema>;
 export type CoachStep = z.infer<typeof coachStepSchema>;
+export type StepFields = z.infer<typeof stepFieldsSchema>;
 export type CoachMessage = z.infer<typeof coachMessageSchema>;
 export type ReplyReport = z.infer<typeof replyReportSchema>;

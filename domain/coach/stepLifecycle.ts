@@ -14,6 +14,8 @@ export type ActiveStep = Omit<CoachStep, 'state'> & {
   state: 'proposed' | 'scheduled' | 'followup_due';
 };
 
+export type AnsweredStep = CoachStep & { state: FollowUpAnswer };
+
 interface CreatedRecord {
   id: string;
   createdAt: string;
@@ -31,6 +33,10 @@ function isFollowUpDue(step: CoachStep, today: string): boolean {
 /** `followup_due` is derived and never stored, so a stale device cannot overwrite an answer. */
 export function getStepState(step: CoachStep, today: string): StepState {
   return isFollowUpDue(step, today) ? 'followup_due' : step.state;
+}
+
+export function isStepAnswered(step: CoachStep): step is AnsweredStep {
+  return FOLLOW_UP_ANSWERS.some((answer) => answer === step.state);
 }
 
 export function isStepMissed(step: Pick<CoachStep, 'state'>): boolean {

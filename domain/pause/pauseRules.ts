@@ -1,7 +1,12 @@
 import type { Pause } from '@/domain/pause/schemas';
 import { compareStrings } from '@/domain/text/compareStrings';
+import { addDays } from '@/domain/time/days';
 
 export const MAX_PAUSE_DAY_COUNT = 365;
+
+export function isValidResumeDay(resumeDay: string, today: string): boolean {
+  return resumeDay > today && resumeDay <= addDays(today, MAX_PAUSE_DAY_COUNT);
+}
 
 /** Two devices can each start a pause offline. The one that ends last applies. */
 function findLatestPause(pauses: readonly Pause[]): Pause | undefined {

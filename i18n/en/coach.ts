@@ -24,9 +24,11 @@ export const coach = {
     proposed: 'Your next step',
     adapted: 'Adapted step',
     scheduled: 'Your step · %{day}',
+    followUp: 'How did it go? · %{day}',
     milestone: 'Towards: %{title}',
     embedded: 'During: %{title}',
     deepWork: 'Deep work',
+    summary: '%{duration} · %{provenance}',
     addToPlanner: 'Add to planner',
     decline: 'Not this one',
     editLabel: 'Edit step',
@@ -41,12 +43,11 @@ export const coach = {
     shortened: 'Kept to %{minutes} minutes to suit this week. Make a start and stop there.',
   },
   schedule: {
-    title: 'Choose a day',
+    title: 'Which day has %{duration}?',
     confirm: 'Add to %{day}',
     today: 'today',
     added: 'Added to your planner for %{day}',
   },
-  followUp: { leadIn: 'Follow-up · %{day}', title: 'How did it go?' },
   outcomes: { done: 'Done', partly: 'Partly', no_time: 'No time', skipped: 'Skipped' },
   answers: { done: 'Done', partly: 'Partly', no_time: 'No time', skipped: 'Skip' },
   next: {
@@ -80,13 +81,14 @@ export const coach = {
     deepWorkHint: 'Goes into your focus hours',
     repeatedError:
       'This is the same as an earlier attempt. Make it smaller, or tie it to other work.',
-    missingTitle: 'This step has moved on',
-    missingMessage: 'It was scheduled or replaced, perhaps on another device.',
+    obsoleteError:
+      'This cannot be saved, because the step was scheduled or replaced in the meantime.',
   },
   report: {
     action: 'Report',
     actionLabel: 'Report this reply',
     reported: 'Reported',
+    reasonLabel: 'Reason',
     title: 'Report this reply',
     description:
       'The Steadway team receives this reply, with code names in place of your listed names.',
@@ -100,6 +102,7 @@ export const coach = {
     sent: 'Thank you. The reply is reported.',
   },
   locked: {
+    showHistory: 'Past conversation',
     title: 'The coach is locked',
     message: 'Renew to get new steps. Your plan and your history stay readable.',
   },

@@ -15,7 +15,7 @@ import type { AiRequest } from '@/store/ai/aiRequest';
 import { selectAiRequests } from '@/store/ai/aiSelectors';
 import { selectActiveMilestone, selectPlanMilestones } from '@/store/career/careerSelectors';
 import { selectActivePause } from '@/store/pause/pauseSelectors';
-import { selectRecord, selectRecords } from '@/store/records/recordSelectors';
+import { selectRecord, selectRecords, selectRecordsInRange } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
 /** What a new step is for: its milestone, and the missed step that it adapts, if any. */
@@ -119,4 +119,13 @@ export function selectRepeatedlyMissedMilestoneId(state: RootState): string | nu
     selectStepRequest(state)?.recordId === missedStep.id ||
     selectSteps(state).at(-1)?.state === 'proposed';
   return isBeingAdapted ? missedStep.milestoneId : null;
+}
+
+/** Returns the day of the latest step, if it is done and no win has been logged for it. */
+export function selectDoneStepDayWithoutWin(state: RootState, today: string): string | null {
+  const latestStep = selectSteps(state).at(-1);
+  if (latestStep?.state !== 'done') return null;
+  const day = latestStep.scheduledDay ?? latestStep.date;
+  const wins = selectRecordsInRange(state, 'wins', day, today);
+  return wins.some(({ source }) => source === 'coach') ? null : day;
 }

@@ -86,7 +86,7 @@ export function findBuiltInProposal(target: StepTarget): AppThunk<StepProposal |
     return proposeBuiltInStep({
       context,
       milestoneId: target.milestone.id,
-      catalogSteps: listCandidateSteps(target.milestone, context),
+      candidateSteps: listCandidateSteps(target.milestone, context),
       earlierSteps: selectSteps(getState()),
       stepHistory: selectStepHistory(getState(), target),
       firstPreferredDay: getFirstPreferredDay(

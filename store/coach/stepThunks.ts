@@ -1,7 +1,7 @@
 import type { RejectionReason } from '@/domain/ai/contracts';
 import { truncateOutsideNames } from '@/domain/ai/requestPrivacy';
 import { fitProposal } from '@/domain/coach/fitProposal';
-import type { CoachStep } from '@/domain/coach/schemas';
+import type { StepFields } from '@/domain/coach/schemas';
 import {
   type FollowUpAnswer,
   getCoachTaskId,
@@ -27,8 +27,6 @@ import { selectProtectedNames } from '@/store/privacy/privacySelectors';
 import { createRecord, saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
 import type { AppThunk } from '@/store/types';
-
-export type StepFields = Pick<CoachStep, 'text' | 'minutes' | 'deepWork'>;
 
 /** The queue holds one step request. Repeating a request for the same `target` changes nothing. */
 export function requestStep(target: StepTarget, rejectionReason?: RejectionReason): AppThunk {
@@ -101,23 +99,26 @@ export function answerFollowUp(stepId: string, answer: FollowUpAnswer): AppThunk
   };
 }
 
-export function editProposal(stepId: string, fields: StepFields): AppThunk {
+/** Returns false when the step is no longer a proposal. */
+export function editProposal(stepId: string, fields: StepFields): AppThunk<boolean> {
   return (dispatch, getState) => {
     const step = selectRecord(getState(), 'coachSteps', stepId);
-    if (step?.state !== 'proposed') return;
+    if (step?.state !== 'proposed') return false;
     // The rationale explains the coach's text, so it does not apply to the user's own.
     const authorship =
       fields.text === step.text ? {} : ({ provenance: 'user', rationale: '' } as const);
     dispatch(saveRecord('coachSteps', stepId, { ...fields, ...authorship }));
+    return true;
   };
 }
 
-/** The manual edit: answers the queued step request `recordId` with the user's own step. */
-export function createManualProposal(recordId: string, fields: StepFields): AppThunk {
+/** Answers the step request `recordId` with the user's own step. False if it is not queued. */
+export function createManualProposal(recordId: string, fields: StepFields): AppThunk<boolean> {
   return (dispatch, getState, { clock }) => {
     const target = selectStepTarget(getState(), recordId);
     const isRequestQueued = selectStepRequest(getState())?.recordId === recordId;
-    if (!target || !isRequestQueued || !selectIsSubscribed(getState(), clock.getNow())) return;
+    if (!target || !isRequestQueued || !selectIsSubscribed(getState(), clock.getNow()))
+      return false;
 
     const today = getToday(clock);
     const proposal = {
@@ -135,6 +136,7 @@ export function createManualProposal(recordId: string, fields: StepFields): AppT
         isCrisisDetected: false,
       }),
     );
+    return true;
   };
 }
 

@@ -1,0 +1,31 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { ScheduleStepSheet } from '@/components/coach/ScheduleStepSheet';
+import type { ActiveStep } from '@/domain/coach/stepLifecycle';
+import { translate } from '@/i18n/translate';
+
+interface AddToPlannerButtonProps {
+  step: ActiveStep;
+  size?: 'regular' | 'compact';
+}
+
+export function AddToPlannerButton({ step, size }: AddToPlannerButtonProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        label={translate('coach.step.addToPlanner')}
+        size={size}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ScheduleStepSheet
+        key={step.id}
+        step={step}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ActiveStepFrame } from '@/components/coach/ActiveStepFrame';
+import { AddToPlannerButton } from '@/components/coach/AddToPlannerButton';
+import { FollowUpAnswers } from '@/components/coach/FollowUpAnswers';
+import { HStack } from '@/components/HStack';
+import type { ActiveStep } from '@/domain/coach/stepLifecycle';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { formatDuration } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+
+export function CompactStepCard({ step }: { step: ActiveStep }): ReactElement {
+  const navigation = useAppNavigation();
+  const isScheduled = step.state === 'scheduled';
+
+  function openCoach(): void {
+    navigation.navigate('Tabs', { screen: 'Coach' });
+  }
+
+  return (
+    <ActiveStepFrame step={step} onPress={isScheduled ? openCoach : undefined}>
+      <AppText variant="bodyStrong" numberOfLines={isScheduled ? 2 : 4}>
+        {step.text}
+      </AppText>
+      {step.state === 'followup_due' && <FollowUpAnswers step={step} />}
+      {step.state === 'proposed' && (
+        <>
+          <AppText variant="caption">
+            {translate('coach.step.summary', {
+              duration: formatDuration(step.minutes),
+              provenance: translate(`coach.provenance.${step.provenance}`),
+            })}
+          </AppText>
+          <HStack wrap>
+            <AddToPlannerButton step={step} size="compact" />
+            <Button
+              variant="ghost"
+              size="compact"
+              label={translate('coach.step.details')}
+              accessibilityLabel={translate('coach.step.detailsLabel')}
+              onPress={openCoach}
+            />
+          </HStack>
+        </>
+      )}
+    </ActiveStepFrame>
+  );
+}

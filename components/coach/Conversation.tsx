@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { ConversationRow } from '@/components/coach/ConversationRow';
+import { EmptyState } from '@/components/EmptyState';
+import { VStack } from '@/components/VStack';
+import { useToday } from '@/context/ClockContext';
+import type { ConversationItem } from '@/domain/coach/conversation';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectConversation } from '@/store/coach/coachSelectors';
+import { spacing } from '@/theme/spacing';
+
+/** `children` follow the newest item. */
+export function Conversation({ children }: { children?: ReactNode }): ReactElement {
+  const today = useToday();
+  const items = useAppSelector((state) => selectConversation(state, today));
+  const listRef = useRef<FlatList<ConversationItem>>(null);
+
+  const newestRecord = items[0]?.record;
+  const [initialRecordId] = useState(newestRecord?.id);
+  const isNewReply = newestRecord?.id !== initialRecordId && newestRecord?.provenance !== 'user';
+  useAnnouncement(isNewReply ? newestRecord?.text : null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestRecord?.id]);
+
+  // The list is inverted: its header is at the bottom of the screen, and its footer at the top.
+  return (
+    <FlatList
+      ref={listRef}
+      inverted
+      aria-label={translate('coach.conversationLabel')}
+      data={items}
+      renderItem={({ item }) => <ConversationRow item={item} />}
+      ListHeaderComponent={<VStack>{children}</VStack>}
+      ListFooterComponent={
+        items.length > 0 ? null : (
+          <EmptyState
+            icon="compass-outline"
+            title={translate('coach.intro.title')}
+            message={translate('coach.intro.message')}
+          />
+        )
+      }
+      ListFooterComponentStyle={styles.intro}
+      initialNumToRender={6}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+  intro: { flexGrow: 1 },
+});

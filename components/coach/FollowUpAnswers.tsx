@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/Chip';
+import { HStack } from '@/components/HStack';
+import { useServices } from '@/context/ServicesContext';
+import {
+  type ActiveStep,
+  FOLLOW_UP_ANSWERS,
+  type FollowUpAnswer,
+} from '@/domain/coach/stepLifecycle';
+import { useStepTask } from '@/hooks/coach/useStepTask';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { answerFollowUp } from '@/store/coach/stepThunks';
+
+export function FollowUpAnswers({ step }: { step: ActiveStep }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const isTaskDone = useStepTask(step)?.done ?? false;
+
+  function submitAnswer(answer: FollowUpAnswer): void {
+    if (answer === 'done') haptics.playSuccess();
+    else haptics.playSelection();
+    dispatch(answerFollowUp(step.id, answer));
+  }
+
+  return (
+    <HStack wrap>
+      {FOLLOW_UP_ANSWERS.map((answer) => (
+        <Chip
+          key={answer}
+          label={translate(`coach.answers.${answer}`)}
+          isSelected={answer === 'done' && isTaskDone}
+          onPress={() => submitAnswer(answer)}
+        />
+      ))}
+    </HStack>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { LockedCard } from '@/components/billing/LockedCard';
+import { CrisisSupportCard } from '@/components/burnout/CrisisSupportCard';
+import { CompactStepCard } from '@/components/coach/CompactStepCard';
+import { StepPrompt } from '@/components/coach/StepPrompt';
+import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
+import { useActiveStep } from '@/hooks/coach/useActiveStep';
+import { useActivePause } from '@/hooks/pause/useActivePause';
+import { translate } from '@/i18n/translate';
+
+export function HomeStepCard(): ReactElement {
+  const isSubscribed = useIsSubscribed();
+  const activeStep = useActiveStep();
+  const isPaused = useActivePause() !== null;
+
+  if (!isSubscribed) {
+    return (
+      <LockedCard
+        title={translate('coach.locked.title')}
+        message={translate('coach.locked.message')}
+      />
+    );
+  }
+  return (
+    <>
+      {activeStep && !isPaused && <CompactStepCard step={activeStep} />}
+      {activeStep?.state === 'proposed' && activeStep.isCrisisDetected && <CrisisSupportCard />}
+      <StepPrompt />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { selectCurrentPlan } from '@/store/career/careerSelectors';
+import { selectProfile } from '@/store/profile/profileSelectors';
+
+/** A step needs an open milestone. This card leads to the plan that provides one. */
+export function NoMilestoneCard(): ReactElement {
+  const navigation = useAppNavigation();
+  const hasPlan = useAppSelector((state) => selectCurrentPlan(state) !== null);
+  const { currentLevel, targetLevel } = useAppSelector(selectProfile);
+
+  if (hasPlan) {
+    return (
+      <Card variant="featured" leadIn={translate('coach.next.completeLeadIn')}>
+        <AppText variant="bodyStrong">{translate('coach.next.completeMessage')}</AppText>
+        <Button
+          size="compact"
+          label={translate('coach.next.openCareer')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Career' })}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card
+      variant="featured"
+      leadIn={translate('coach.next.noPlanLeadIn')}
+      title={translate('coach.next.noPlanTitle')}
+    >
+      <AppText variant="secondary">{translate('coach.next.noPlanMessage')}</AppText>
+      <Button
+        size="compact"
+        label={translate('coach.next.buildPlan')}
+        onPress={() => navigation.navigate('PlanDraft', { currentLevel, targetLevel })}
+      />
+    </Card>
+  );
+}

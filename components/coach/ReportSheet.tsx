@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { ChoiceGroup } from '@/components/ChoiceGroup';
+import { Sheet } from '@/components/Sheet';
+import { useToast } from '@/context/ToastContext';
+import { type ReplyReport, replyReportSchema } from '@/domain/coach/schemas';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { translate } from '@/i18n/translate';
+import { reportReply } from '@/store/coach/chatThunks';
+
+interface ReportSheetProps {
+  reportedRecordId: string;
+  text: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ReportSheet({
+  reportedRecordId,
+  text,
+  isOpen,
+  onClose,
+}: ReportSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+  const [reason, setReason] = useState<ReplyReport['reason'] | null>(null);
+  const options = replyReportSchema.shape.reason.options.map((value) => ({
+    value,
+    title: translate(`coach.report.reasons.${value}`),
+  }));
+
+  function submitReport(): void {
+    if (reason === null) return;
+    dispatch(reportReply({ reportedRecordId, text, reason }));
+    onClose();
+    showToast({ message: translate('coach.report.sent') });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={translate('coach.report.title')}
+      description={translate('coach.report.description')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={translate('coach.report.submit')}
+          isDisabled={reason === null}
+          onPress={submitReport}
+        />
+      }
+    >
+      <ChoiceGroup
+        accessibilityLabel={translate('coach.report.reasonLabel')}
+        options={options}
+        value={reason}
+        onChange={setReason}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import type { ActiveStep } from '@/domain/coach/stepLifecycle';
+import { useStepTask } from '@/hooks/coach/useStepTask';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { translate } from '@/i18n/translate';
+
+export function ScheduledStepActions({ step }: { step: ActiveStep }): ReactElement {
+  const navigation = useAppNavigation();
+  const task = useStepTask(step);
+
+  return (
+    <>
+      {task && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={translate('coach.step.openTask')}
+          onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+        />
+      )}
+      <AppText variant="caption" align="center">
+        {translate(task?.done ? 'coach.step.tickedHint' : 'coach.step.followUpHint')}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { HStack } from '@/components/HStack';
+import { IconText } from '@/components/IconText';
+import { useToday } from '@/context/ClockContext';
+import type { ActiveStep } from '@/domain/coach/stepLifecycle';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { formatDuration, formatRelativeDay } from '@/i18n/format';
+import { translate } from '@/i18n/translate';
+import { selectRecord } from '@/store/records/recordSelectors';
+
+export function StepDetails({ step }: { step: ActiveStep }): ReactElement {
+  const today = useToday();
+  const milestone = useAppSelector((state) => selectRecord(state, 'milestones', step.milestoneId));
+  const embeddingTask = useAppSelector((state) =>
+    selectRecord(state, 'tasks', step.embeddedTaskId),
+  );
+  const hasSuggestedDay = step.state === 'proposed' && step.suggestedDay >= today;
+
+  return (
+    <>
+      <HStack wrap>
+        <Badge icon="time-outline" label={formatDuration(step.minutes)} />
+        {hasSuggestedDay && (
+          <Badge icon="calendar-outline" label={formatRelativeDay(step.suggestedDay, today)} />
+        )}
+        {step.deepWork && <Badge icon="flash-outline" label={translate('coach.step.deepWork')} />}
+      </HStack>
+      {step.rationale !== '' && <AppText variant="secondary">{step.rationale}</AppText>}
+      {milestone && (
+        <IconText
+          icon="flag-outline"
+          text={translate('coach.step.milestone', { title: milestone.title })}
+        />
+      )}
+      {embeddingTask && (
+        <IconText
+          icon="git-merge-outline"
+          text={translate('coach.step.embedded', { title: embeddingTask.title })}
+        />
+      )}
+    </>
+  );
+}
