@@ -20,7 +20,13 @@ const ICONS: Record<ReminderKind, IconName> = {
   review: 'flag-outline',
 };
 
-export function ReminderRow({ kind }: { kind: ReminderKind }): ReactElement {
+interface ReminderRowProps {
+  kind: ReminderKind;
+  /** Defaults to the name of `kind`. */
+  title?: string;
+}
+
+export function ReminderRow({ kind, title }: ReminderRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const preference = useAppSelector((state) => selectReminderPreferences(state)[kind]);
 
@@ -33,7 +39,7 @@ export function ReminderRow({ kind }: { kind: ReminderKind }): ReactElement {
     <View>
       <SwitchRow
         icon={ICONS[kind]}
-        title={translate(`reminders.settings.kind.${kind}`)}
+        title={title ?? translate(`reminders.settings.kind.${kind}`)}
         isOn={preference.isEnabled}
         onChange={toggleReminder}
       />
