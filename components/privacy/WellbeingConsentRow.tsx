@@ -8,6 +8,7 @@ import { setWellbeingConsent } from '@/store/profile/profileThunks';
 
 import { ConsentRow } from './ConsentRow';
 
+/** Asks in Onboarding's words, because CONSENT_VERSION identifies one wording. */
 export function WellbeingConsentRow(): ReactElement {
   const dispatch = useAppDispatch();
   const grantedAt = useAppSelector((state) => selectProfile(state).wellbeingConsentAt);
@@ -25,8 +26,8 @@ export function WellbeingConsentRow(): ReactElement {
       <ConfirmDialog
         isOpen={isRequestOpen}
         title={translate('privacy.consents.wellbeing.grantTitle')}
-        message={translate('privacy.consents.wellbeing.grantMessage')}
-        confirmLabel={translate('privacy.consents.wellbeing.grant')}
+        message={translate('onboarding.wellbeing.consentDetail')}
+        confirmLabel={translate('onboarding.wellbeing.consent')}
         onClose={() => setIsRequestOpen(false)}
         onConfirm={() => dispatch(setWellbeingConsent(true))}
       />

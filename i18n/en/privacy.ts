@@ -103,10 +103,10 @@ export const privacy = {
     stored:
       'Your plan, tasks, check-ins, diary, coach messages and client list are saved to your account with real names. They are encrypted in transit and at rest, but not end to end.',
     aiTitle: 'Sent to %{provider}, if you agree',
-    ai: 'Your message or diary text. The coach also gets your level, plan, task titles, busy minutes, wins and burnout scores. Listed clients and sponsors become code names first.',
+    ai: 'Your message or diary text. The coach also gets your profile, plan, task titles, busy minutes, wins, sponsor notes and burnout scores. Listed clients and sponsors become code names first.',
     signInTitle: 'Processed in the US',
     signIn:
-      'Google’s Firebase Authentication handles your e-mail address, password and IP address to sign you in.',
+      'Google’s Firebase Authentication handles your email address, password and IP address to sign you in.',
     codeNamesNote:
       'Code names do not make a text anonymous. Leave out details that would identify a confidential matter.',
   },
@@ -118,9 +118,6 @@ export const privacy = {
       title: 'Store wellbeing data',
       off: 'Check-ins and the diary ask first',
       grantTitle: 'Store wellbeing data?',
-      grantMessage:
-        'Check-ins, diary entries and burnout scores are health data. Steadway stores them in the EU to show your score and its history. You can withdraw at any time.',
-      grant: 'I agree',
       withdrawTitle: 'Stop storing wellbeing data?',
       withdrawMessage:
         'Check-ins and the diary will ask before saving anything new. Existing entries stay until you delete them or your account.',
