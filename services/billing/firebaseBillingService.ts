@@ -7,6 +7,7 @@ import {
 } from '@/domain/billing/schemas';
 import type { FirebaseClients } from '@/services/firebase/firebaseClients';
 import { retryWithFreshToken } from '@/services/firebase/retryWithFreshToken';
+import { sendWithTimeout } from '@/services/network/sendWithTimeout';
 
 import { type BillingService, PurchaseError } from './billingService';
 
@@ -27,7 +28,7 @@ async function readSubscription({
 /** Reads the status that the server wrote. It has no store adapter, so it cannot sell a term. */
 export function createFirebaseBillingService(clients: FirebaseClients): BillingService {
   function getStatus(): Promise<Subscription | null> {
-    return readSubscription(clients);
+    return sendWithTimeout(() => readSubscription(clients));
   }
 
   return {
