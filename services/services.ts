@@ -18,25 +18,31 @@ import type { SharingService } from './sharing/sharingService';
 import type { SpeechService } from './speech/speechService';
 import type { StorageService } from './storage/storageService';
 
-/** Everything that the app needs from the device and the back end. An entry point builds it. */
-export interface Services {
+export interface BackendServices {
   account: AccountService;
   ai: AiService;
-  appLock: AppLockService;
-  appState: AppStateService;
   auth: AuthService;
   billing: BillingService;
+  remoteRecords: RemoteRecordService;
+}
+
+export interface DeviceServices {
+  appLock: AppLockService;
+  appState: AppStateService;
   calendar: CalendarService;
   clock: ClockService;
-  config: AppConfig;
   haptics: HapticsService;
   ids: IdService;
   links: LinkService;
   network: NetworkService;
   notifications: NotificationService;
   pickers: PickerService;
-  remote: RemoteRecordService;
   sharing: SharingService;
   speech: SpeechService;
   storage: StorageService;
+}
+
+/** Everything that the app needs from outside. An entry point builds it. */
+export interface Services extends BackendServices, DeviceServices {
+  config: AppConfig;
 }

@@ -5,11 +5,10 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 
-import type { Services } from '@/services/services';
-
 import type { rootReducer } from './rootReducer';
+import type { StoreServices } from './storeServices';
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
-export type AppStartListening = TypedStartListening<RootState, AppDispatch, Services>;
+export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreServices, UnknownAction>;
+export type AppStartListening = TypedStartListening<RootState, AppDispatch, StoreServices>;

@@ -32,6 +32,7 @@ export function createFakeAuthService(initialUid: string | null): FakeAuthServic
     },
     sendPasswordReset: () => Promise.resolve(),
     signOut: async () => setUid(null),
+    getEmail: () => [...accountByEmail].find(([, { uid }]) => uid === currentUid)?.[0] ?? null,
     subscribe(listener) {
       listener(currentUid);
       return changes.subscribe(listener);

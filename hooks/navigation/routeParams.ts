@@ -13,6 +13,7 @@ export type RouteParams = {
   SignUp: undefined;
   ResetPassword: { email: string };
   Onboarding: undefined;
+  OnboardingAccount: undefined;
   Paywall: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -29,6 +30,7 @@ export type RouteParams = {
   Support: undefined;
   Diary: undefined;
   DiaryEntry: { entryId: string };
+  DiaryEditor: { entryId: string };
 
   PlanTarget: { isPromotion: boolean };
   PlanDraft: { currentLevel: string; targetLevel: string };
@@ -45,7 +47,7 @@ export type RouteParams = {
 
   ConcernSheet: undefined;
   MarketValue: undefined;
-  Wins: undefined;
+  Wins: { skillGapId?: string; isUntaggedOnly?: boolean } | undefined;
   WinEditor:
     | {
         winId?: string;
@@ -57,7 +59,9 @@ export type RouteParams = {
     | undefined;
   Notes: undefined;
   PromotionCase: undefined;
+  CaseExport: undefined;
   HoursPace: undefined;
+  HoursTargetEditor: undefined;
   Sponsors: undefined;
   SponsorEditor: { sponsorId?: string } | undefined;
 
@@ -66,7 +70,6 @@ export type RouteParams = {
   Clients: undefined;
   ClientEditor: { clientId?: string } | undefined;
   RequestLog: undefined;
-  RequestLogEntry: { entryId: string };
   Privacy: undefined;
   DeleteAccount: undefined;
 };

@@ -21,6 +21,8 @@ export interface AuthService {
   /** Also resolves for an unknown `email`, so that it reveals no account. */
   sendPasswordReset(email: string): Promise<void>;
   signOut(): Promise<void>;
+  /** Null while signed out, and until the stored credentials are checked. */
+  getEmail(): string | null;
   /**
    * Calls `listener` once the stored credentials are checked, which can take a minute on a stalled
    * network, and on every change. Returns the unsubscribe function.

@@ -40,6 +40,7 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
       });
     },
     signOut: () => auth.signOut(),
+    getEmail: () => auth.currentUser?.email ?? null,
     subscribe: (listener) => auth.onAuthStateChanged((user) => listener(user?.uid ?? null)),
   };
 }

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import type { TabParams } from '@/hooks/navigation/routeParams';
+import { translate } from '@/i18n/translate';
+import { opacities } from '@/theme/spacing';
+
+const ICON_BY_TAB = { Home: 'home', Coach: 'chatbubbles', Career: 'flag', Tools: 'grid' } as const;
+// The bar has a fixed height, as the system's tab bars do.
+const MAX_LABEL_SCALE = 1.3;
+
+interface TabButtonProps {
+  name: keyof TabParams;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
+  const label = translate(`home.tabs.${name}`);
+  const color = isSelected ? 'accent' : 'textMuted';
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+    >
+      <Icon
+        name={isSelected ? ICON_BY_TAB[name] : `${ICON_BY_TAB[name]}-outline`}
+        size={24}
+        color={color}
+      />
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,35 @@
+import { useToast } from '@/context/ToastContext';
+import type { CollectionName } from '@/domain/records/collections';
+import { translate } from '@/i18n/translate';
+import { hideRecord, unhideRecord } from '@/store/records/hiddenRecordsSlice';
+import { deleteRecord } from '@/store/records/recordActions';
+import type { AppThunk } from '@/store/types';
+
+import { useAppDispatch } from './useAppStore';
+
+interface DeletionRequest {
+  collection: CollectionName;
+  id: string;
+  message: string;
+  /** Dispatched instead of `deleteRecord`, for a deletion that also changes other records. */
+  deleteThunk?: AppThunk;
+}
+
+/** Hides a record at once, and deletes it when its toast closes without Undo. */
+export function useDeleteWithUndo(): (request: DeletionRequest) => void {
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+
+  return ({ collection, id, message, deleteThunk }) => {
+    dispatch(hideRecord(collection, id));
+    showToast({
+      message,
+      actionLabel: translate('common.undo'),
+      onAction: () => dispatch(unhideRecord(collection, id)),
+      onClose: () => {
+        if (deleteThunk) dispatch(deleteThunk);
+        else dispatch(deleteRecord(collection, id));
+      },
+    });
+  };
+}
