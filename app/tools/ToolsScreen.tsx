@@ -23,6 +23,12 @@ export function ToolsScreen(): ReactElement {
       <RowGroup title={translate('tools.numbersSection')}>
         <MarketValueRow />
         <HoursPaceRow />
+        <Row
+          icon="pulse-outline"
+          title={translate('tools.burnoutHistory.title')}
+          subtitle={translate('tools.burnoutHistory.description')}
+          onPress={() => navigation.navigate('BurnoutHistory')}
+        />
       </RowGroup>
       <RowGroup title={translate('tools.recordSection')}>
         <Row

@@ -38,7 +38,7 @@ export interface CaseCriterion {
 
 export interface PromotionCase {
   period: CasePeriod;
-  milestones: { title: string; criterion: string; completedOn: string }[];
+  milestones: { title: string; completedOn: string }[];
   criteria: CaseCriterion[];
   untaggedWins: NumberedWin[];
   winCount: number;
@@ -51,9 +51,9 @@ export function countEvidence({ wins, crossReferences }: CaseCriterion): number 
 /** Oldest first. A milestone that two plans share is listed once. */
 function listCompletedMilestones({ milestones, period }: CaseSource): PromotionCase['milestones'] {
   return milestones
-    .flatMap(({ title, criterion, status, completedOn }) =>
+    .flatMap(({ title, status, completedOn }) =>
       status === 'done' && completedOn && isInPeriod(completedOn, period)
-        ? { title, criterion, completedOn }
+        ? { title, completedOn }
         : [],
     )
     .sort((left, right) => compareStrings(left.completedOn, right.completedOn))
@@ -93,15 +93,13 @@ export function buildPromotionCase(source: CaseSource): PromotionCase {
       resolveSkillIds(win, skillIdMap).find((id) => skillIdMap.has(id)),
     ]),
   );
-  // The best-supported criteria lead the document.
-  const sortedSkills = [...evidence.skills].sort(
-    (left, right) => right.wins.length - left.wins.length,
-  );
-  const groups = sortedSkills.map(({ skillGap, wins }) => ({
+  const groups = evidence.skills.map(({ skillGap, wins }) => ({
     skillGap,
     printedWins: wins.filter((win) => firstSkillIdByWin.get(win) === skillGap.id),
     referencedWins: wins.filter((win) => firstSkillIdByWin.get(win) !== skillGap.id),
   }));
+  // The criteria with the most examples lead the document.
+  groups.sort((left, right) => right.printedWins.length - left.printedWins.length);
 
   const orderedWins = [...groups.flatMap(({ printedWins }) => printedWins), ...untaggedWins];
   const numberByWin = new Map(orderedWins.map((win, index) => [win, index + 1]));

@@ -2,6 +2,7 @@ export const tools = {
   title: 'Tools',
   recordSection: 'Your record',
   numbersSection: 'Your numbers',
+  burnoutHistory: { title: 'Burnout history', description: 'Your score over time' },
   reviews: {
     title: 'Past reviews',
     count: { one: '1 quarterly review', other: '%{count} quarterly reviews' },
