@@ -45,13 +45,12 @@ export function SalaryChart({
       <View aria-hidden>
         <Svg width="100%" height={AXIS_HEIGHT}>
           <ChartLabel text="0" x={0} y={AXIS_HEIGHT / 2} anchor="start" />
-          {ticks.slice(1).map((tick) => (
+          {ticks.slice(1, -1).map((tick) => (
             <ChartLabel
               key={tick}
               text={formatSalary(tick, highestBand.currency)}
               x={`${(100 * tick) / lastTick}%`}
               y={AXIS_HEIGHT / 2}
-              anchor={tick === lastTick ? 'end' : 'middle'}
             />
           ))}
         </Svg>

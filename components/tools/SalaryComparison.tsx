@@ -25,14 +25,14 @@ export function SalaryComparison({
   return (
     <HStack gap="sm" align="stretch">
       <StatTile
-        label={translate('tools.market.currentMidpoint')}
+        label={translate('tools.market.currentMedian')}
         value={formatSalary(current.band.median, current.band.currency)}
         caption={current.level.label}
         color="accent"
       />
       {target?.band && (
         <StatTile
-          label={translate('tools.market.targetMidpoint')}
+          label={translate('tools.market.targetMedian')}
           value={formatSalary(target.band.median, target.band.currency)}
           caption={translate('tools.market.increase', {
             level: target.level.label,

@@ -19,12 +19,12 @@ interface SalaryLevelRowProps extends LevelSalary {
 }
 
 export function SalaryLevelRow({ level, band, ticks, marker }: SalaryLevelRowProps): ReactElement {
-  const midpointHint = band
-    ? translate('tools.market.midpoint', { amount: formatSalary(band.median, band.currency) })
+  const medianHint = band
+    ? translate('tools.market.median', { amount: formatSalary(band.median, band.currency) })
     : undefined;
 
   return (
-    <VStack gap="xxs" accessible accessibilityHint={midpointHint}>
+    <VStack gap="xxs" accessible accessibilityHint={medianHint}>
       <HStack>
         <HStack flex wrap>
           <AppText variant="label" color={marker ? 'textPrimary' : 'textSecondary'}>

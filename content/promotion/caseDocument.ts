@@ -14,6 +14,8 @@ import {
 import { formatDay } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
 
+import { describeMilestone } from './describeMilestone';
+
 export interface LabeledValue {
   label: string;
   value: string;
@@ -141,7 +143,7 @@ export function buildCaseDocument(input: CaseDocumentInput): CaseDocument {
     statement: pseudonymizeText(input.statement.trim(), namesToReplace),
     milestones: promotionCase.milestones.map(({ title, completedOn }) => ({
       month: formatDay(completedOn, 'monthYear'),
-      title: pseudonymizeText(title, namesToReplace),
+      title: pseudonymizeText(describeMilestone(title), namesToReplace),
     })),
     skillRows: promotionCase.criteria.map((criterion) => ({
       skill: pseudonymizeText(criterion.skill, namesToReplace),

@@ -30,7 +30,7 @@ h3 { margin-top: 13pt; font-size: 12pt; }
 h2, h3 { break-after: avoid; }
 .unbroken, .entry, tr { break-inside: avoid; }
 
-.entry { display: flex; align-items: baseline; padding: 3.5pt 0; }
+.entry { display: flex; align-items: baseline; padding: 4pt 0; }
 .number { flex: 0 0 24pt; }
 .content { flex: 1; min-width: 0; }
 .month { flex: 0 0 84pt; text-align: right; }
@@ -41,7 +41,7 @@ dt, .number, .month, .details, .note { font: 8.5pt/1.5 ${SANS_SERIF_FONTS}; colo
 .reference { margin: 2pt 0 0 24pt; font-style: italic; }
 
 table { width: 100%; border-collapse: collapse; }
-th, td { width: 54pt; padding: 3.5pt 0; text-align: right; white-space: nowrap; }
+th, td { width: 62pt; padding: 3.5pt 0; text-align: right; white-space: nowrap; }
 th:first-child, td:first-child { width: auto; text-align: left; white-space: normal; }
 td { border-top: 0.5pt solid var(--rule); font-variant-numeric: lining-nums tabular-nums; }
 footer { margin-top: 20pt; border-top: 0.5pt solid var(--rule); break-before: avoid; }

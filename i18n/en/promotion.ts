@@ -23,7 +23,6 @@ export const promotion = {
     title: 'Export the case',
     periodLabel: 'Period',
     months: '%{count} months',
-    customPeriod: 'Choose dates',
     firstDay: 'From',
     lastDay: 'To',
     nameLabel: 'Your name (optional)',
@@ -40,7 +39,8 @@ export const promotion = {
         hint: 'Listed as further achievements',
       },
     },
-    wellbeingNote: 'Check-ins, burnout scores, diary entries and review notes are never included.',
+    wellbeingNote:
+      'Check-ins, burnout scores and review notes are never included. From your diary, only the wins are.',
     preview: 'Read it first',
     contents: '%{wins} and %{milestones}',
     milestoneCount: { one: '1 milestone', other: '%{count} milestones' },

@@ -144,7 +144,7 @@ Practice: Corporate and M&A
 Period covered: 1 Jan 2027 to 9 Mar 2027
 
 MILESTONES COMPLETED
-- Secure a sponsor (February 2027)
+- Secured a sponsor (February 2027)
 
 PROGRESS AGAINST THE CRITERIA
 - Business development: from 1 to 2, target 4
