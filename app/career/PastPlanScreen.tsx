@@ -33,7 +33,8 @@ export function PastPlanScreen(): ReactElement {
         </Card>
       )}
       <ReadOnlyPlan
-        milestones={milestones}
+        // Nothing in a past plan is due or overdue.
+        milestones={milestones.map((milestone) => ({ ...milestone, dueDate: null }))}
         skillGaps={skillGaps}
         networkStrategy={networkItems.map(({ text }) => text)}
       />

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -21,15 +22,15 @@ export function TrackCard({ levels, children }: TrackCardProps): ReactElement {
 
   return (
     <Card variant="featured" leadIn={translate(`career.track.${profession}`)}>
-      <HStack gap="sm">
-        <VStack gap="none" flex accessible>
+      <HStack gap="sm" justify="space-between">
+        <VStack gap="none" accessible style={styles.level}>
           <AppText variant="caption">{translate('career.track.current')}</AppText>
           <AppText variant="cardTitle">{getLevelLabel(levels.currentLevel, country)}</AppText>
         </VStack>
         {levels.targetLevel !== levels.currentLevel && (
           <>
             <Icon name="arrow-forward" size={20} color="textSecondary" />
-            <VStack gap="none" flex accessible>
+            <VStack gap="none" accessible style={styles.level}>
               <AppText variant="caption" align="right">
                 {translate('career.track.target')}
               </AppText>
@@ -44,3 +45,7 @@ export function TrackCard({ levels, children }: TrackCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  level: { flexShrink: 1, minWidth: '35%' },
+});

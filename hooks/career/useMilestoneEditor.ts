@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { milestoneFormSchema, type MilestoneFormValues } from '@/domain/career/formSchemas';
 import { MAX_MILESTONE_COUNT, type Milestone } from '@/domain/career/schemas';
 import { pickChangedFields } from '@/domain/forms/pickChangedFields';
-import { useEditorExit } from '@/hooks/privacy/useEditorExit';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';

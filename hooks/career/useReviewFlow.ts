@@ -5,7 +5,7 @@ import { useToday } from '@/context/ClockContext';
 import { useToast } from '@/context/ToastContext';
 import { reviewFormSchema, type ReviewFormValues } from '@/domain/career/formSchemas';
 import { calculateNextReviewDate } from '@/domain/career/reviewSchedule';
-import { useEditorExit } from '@/hooks/privacy/useEditorExit';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';

@@ -5,7 +5,7 @@ import { skillFormSchema, type SkillFormValues } from '@/domain/career/formSchem
 import { MAX_SKILL_COUNT, type SkillGap } from '@/domain/career/schemas';
 import { isSameSkillName } from '@/domain/career/skillGaps';
 import { pickChangedFields } from '@/domain/forms/pickChangedFields';
-import { useEditorExit } from '@/hooks/privacy/useEditorExit';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';

@@ -126,7 +126,7 @@ export const career = {
     required: 'Level needed',
     rubric: 'What the levels look like',
     rubricLevel: 'Level %{level}: %{description}',
-    betweenLevels: 'Not yet level %{level}: %{description}',
+    betweenLevels: 'To reach level %{level}: %{description}',
     delete: 'Delete skill',
     deleted: 'Skill deleted',
   },

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { assignStatuses, isMilestoneUnfinished, sortByOrder } from '@/domain/career/milestones';
-import { summarizePeriod } from '@/domain/career/reviewSummary';
 import type {
   CareerPlan,
   Milestone,
@@ -10,7 +9,7 @@ import type {
   SkillGap,
 } from '@/domain/career/schemas';
 import { sortByGapSize } from '@/domain/career/skillGaps';
-import { selectRecords, selectRecordsInRange } from '@/store/records/recordSelectors';
+import { selectRecords } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
 const selectPlansNewestFirst = createSelector(
@@ -67,17 +66,4 @@ export const selectPlanNetworkItems: PlanSelector<NetworkItem> = createSelector(
 export const selectPlanReviews: PlanSelector<PlanReview> = createSelector(
   [(state: RootState) => selectRecords(state, 'planReviews'), selectPlanId],
   (reviews, planId) => filterByPlan(reviews, planId),
-);
-
-/** `firstDay` and `lastDay` are inclusive. */
-export const selectPeriodSummary = createSelector(
-  [
-    (state: RootState, firstDay: string, lastDay: string) =>
-      selectRecordsInRange(state, 'coachSteps', firstDay, lastDay),
-    (state: RootState, firstDay: string, lastDay: string) =>
-      selectRecordsInRange(state, 'wins', firstDay, lastDay),
-    (state: RootState, firstDay: string, lastDay: string) =>
-      selectRecordsInRange(state, 'burnoutScores', firstDay, lastDay),
-  ],
-  summarizePeriod,
 );

@@ -7,12 +7,12 @@ import type { AppThunk } from '@/store/types';
 
 import {
   selectCurrentPlan,
-  selectPeriodSummary,
   selectPlanMilestones,
   selectPlanReviews,
   selectPlanSkillGaps,
 } from './careerSelectors';
 import { addMilestone, completeMilestone } from './milestoneThunks';
+import { selectReviewSummary } from './reviewSelectors';
 import { saveSkill } from './skillThunks';
 
 export function moveNextReview(requestedDate: string): AppThunk {
@@ -33,13 +33,13 @@ export function completeReview(answers: ReviewFormValues): AppThunk {
     if (!plan) return;
 
     const today = getToday(clock);
-    const summary = selectPeriodSummary(state, plan.lastReviewAt, today);
+    const summary = selectReviewSummary(state, plan.lastReviewAt, today);
     const skillRatings = buildSkillRatings(
       selectPlanSkillGaps(state),
       answers.ratingBySkillGapId,
       selectPlanReviews(state).at(-1),
     );
-    const completedMilestones = selectPlanMilestones(state).filter(({ id }) =>
+    const selectedMilestones = selectPlanMilestones(state).filter(({ id }) =>
       answers.completedMilestoneIds.includes(id),
     );
     const addedMilestoneTitles = answers.newMilestones.map(({ title }) => title).filter(Boolean);
@@ -51,7 +51,9 @@ export function completeReview(answers: ReviewFormValues): AppThunk {
         date: today,
         periodStart: plan.lastReviewAt,
         skillRatings,
-        completedMilestoneTitles: completedMilestones.map(({ title }) => title),
+        completedMilestoneTitles: [
+          ...new Set([...summary.completedMilestones, ...selectedMilestones]),
+        ].map(({ title }) => title),
         addedMilestoneTitles,
         doneStepCount: summary.doneStepCount,
         winCount: summary.wins.length,
@@ -61,7 +63,7 @@ export function completeReview(answers: ReviewFormValues): AppThunk {
     );
     for (const { skillGapId, current } of skillRatings)
       dispatch(saveSkill(skillGapId, { current }));
-    for (const { id } of completedMilestones) dispatch(completeMilestone(id));
+    for (const { id } of selectedMilestones) dispatch(completeMilestone(id));
     for (const title of addedMilestoneTitles) {
       dispatch(addMilestone({ title, criterion: '', skills: [], dueDate: null }));
     }

@@ -11,22 +11,16 @@ import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
-import {
-  selectPeriodSummary,
-  selectPlanMilestones,
-  selectPlanReviews,
-} from '@/store/career/careerSelectors';
+import { selectPlanReviews } from '@/store/career/careerSelectors';
+import { selectReviewSummary } from '@/store/career/reviewSelectors';
 
 const VISIBLE_WIN_COUNT = 5;
 
 export function SummaryStep({ periodStart }: { periodStart: string }): ReactElement {
   const today = useToday();
-  const summary = useAppSelector((state) => selectPeriodSummary(state, periodStart, today));
+  const summary = useAppSelector((state) => selectReviewSummary(state, periodStart, today));
   const previousNote = useAppSelector(selectPlanReviews).at(-1)?.note;
-  const completedMilestones = useAppSelector(selectPlanMilestones).filter(
-    ({ completedOn }) => completedOn !== null && completedOn >= periodStart,
-  );
-  const { doneStepCount, missedStepCount, wins, meanBurnoutScore } = summary;
+  const { doneStepCount, missedStepCount, wins, completedMilestones, meanBurnoutScore } = summary;
 
   return (
     <>

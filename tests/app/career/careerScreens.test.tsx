@@ -13,8 +13,8 @@ const records = {
   skillGaps: [buildSkillGap()],
 };
 
-async function pressControl(name: string, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function pressControl(label: string) {
+  fireEvent.press(await screen.findByLabelText(label));
   await act(flushPromises);
 }
 
@@ -87,7 +87,7 @@ describe('Career', () => {
 
     await pressControl('Review now');
     await pressControl('Continue');
-    await pressControl('Business development: 4 of 5', 'radio');
+    await pressControl('Business development: 4 of 5');
     await pressControl('Continue');
     await pressControl('Continue');
     await pressControl('Finish review');
@@ -99,7 +99,7 @@ describe('Career', () => {
     await renderApp({ records });
     await navigateTo('PlanReview');
     await pressControl('Continue');
-    await pressControl('Business development: 4 of 5', 'radio');
+    await pressControl('Business development: 4 of 5');
 
     await pressControl('Close');
 

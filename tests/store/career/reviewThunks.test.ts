@@ -86,7 +86,9 @@ describe('completeReview', () => {
   it('counts the steps and wins since the last review', async () => {
     const days = ['2027-01-14', '2027-01-15', TEST_TODAY];
     const wins = days.map((date) => buildWin({ id: date, date }));
-    const coachSteps = days.map((date) => buildCoachStep({ id: date, date, state: 'done' }));
+    const coachSteps = days.map((date) =>
+      buildCoachStep({ id: date, date, scheduledDay: date, state: 'done' }),
+    );
     const { store } = await createTestStore({ records: { ...records, wins, coachSteps } });
 
     store.dispatch(completeReview(buildAnswers()));
