@@ -15,7 +15,7 @@ import { translate } from '@/i18n/translate';
 const MAX_PINNED_WARNING_FONT_SCALE = 1.3;
 
 export function TaskEditorScreen(): ReactElement {
-  const { savedTask, form, discardDialogProps, submitForm, deleteSavedTask } = useTaskEditor();
+  const { savedTask, form, discardDialogProps, submitForm, deleteAndClose } = useTaskEditor();
   const isWarningPinned = useWindowDimensions().fontScale <= MAX_PINNED_WARNING_FONT_SCALE;
   const warning = <TaskFormWarning form={form} savedTask={savedTask} />;
 
@@ -30,7 +30,7 @@ export function TaskEditorScreen(): ReactElement {
             variant="filled"
             color="danger"
             accessibilityLabel={translate('planner.editor.delete')}
-            onPress={deleteSavedTask}
+            onPress={deleteAndClose}
           />
         )
       }

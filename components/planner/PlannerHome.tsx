@@ -13,11 +13,12 @@ import { useSelectedDay } from '@/hooks/planner/useSelectedDay';
 import { translate } from '@/i18n/translate';
 import { spacing } from '@/theme/spacing';
 
-import { AgendaHeader } from './AgendaHeader';
 import { AgendaRow } from './AgendaRow';
 import { CalendarPrompt } from './CalendarPrompt';
 import { CapacityBar } from './CapacityBar';
+import { CarryOverOffer } from './CarryOverOffer';
 import { ContextCard } from './ContextCard';
+import { FocusFilterNotice } from './FocusFilterNotice';
 import { MeetingTimeSheet } from './MeetingTimeSheet';
 import { WeekStrip } from './WeekStrip';
 
@@ -40,13 +41,21 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
         data={items}
         renderItem={({ item }) => <AgendaRow item={item} currentMinute={currentMinute} />}
         ListHeaderComponent={
-          <VStack>
-            {header}
-            <WeekStrip weekLoads={weekLoads} selectedDay={day} onSelectDay={selectDay} />
-            {dayLoad && <CapacityBar load={dayLoad} onEditMeetingTime={editMeetingTime} />}
-            <ContextCard />
-            <AgendaHeader isToday={day === today} focusFilter={focusFilter} onAddTask={addTask} />
-          </VStack>
+          <>
+            <VStack style={styles.summary}>
+              {header}
+              <WeekStrip
+                weekLoads={weekLoads}
+                selectedDay={day}
+                onSelectDay={selectDay}
+                onAddTask={addTask}
+              />
+              {dayLoad && <CapacityBar load={dayLoad} onEditMeetingTime={editMeetingTime} />}
+              <ContextCard />
+            </VStack>
+            {day === today && <CarryOverOffer />}
+            {focusFilter && <FocusFilterNotice {...focusFilter} />}
+          </>
         }
         ListEmptyComponent={
           <EmptyState
@@ -73,5 +82,6 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   // Rows space themselves, so that the timeline's border is continuous.
   content: { gap: spacing.none },
+  summary: { marginBottom: spacing.xxs },
   footer: { marginTop: spacing.sm },
 });

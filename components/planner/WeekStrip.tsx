@@ -19,9 +19,15 @@ interface WeekStripProps {
   weekLoads: DayLoad[];
   selectedDay: string;
   onSelectDay: (day: string) => void;
+  onAddTask: () => void;
 }
 
-export function WeekStrip({ weekLoads, selectedDay, onSelectDay }: WeekStripProps): ReactElement {
+export function WeekStrip({
+  weekLoads,
+  selectedDay,
+  onSelectDay,
+  onAddTask,
+}: WeekStripProps): ReactElement {
   const today = useToday();
 
   function changeWeek(weekOffset: number): void {
@@ -59,6 +65,13 @@ export function WeekStrip({ weekLoads, selectedDay, onSelectDay }: WeekStripProp
           icon="chevron-forward"
           accessibilityLabel={translate('planner.week.next')}
           onPress={() => changeWeek(1)}
+        />
+        <IconButton
+          icon="add"
+          variant="filled"
+          color="accent"
+          accessibilityLabel={translate('planner.agenda.addTask')}
+          onPress={onAddTask}
         />
       </HStack>
       <SwipePager onPage={changeWeek}>

@@ -1,16 +1,6 @@
+import { listOccurrences, type WeeklyEvent } from '@/content/demo/weeklyEvents';
 import type { CalendarEvent } from '@/domain/planner/calendarEvents';
-import { countDaysBetween, getWeekdayIndex, listDays } from '@/domain/time/days';
-import { getZonedInstant } from '@/domain/time/zonedTime';
 import type { EventQuery } from '@/services/calendar/calendarService';
-
-interface WeeklyEvent {
-  title: string;
-  /** 0 is Monday. */
-  weekdays: number[];
-  /** Null for an all-day event. */
-  times: [start: string, end: string] | null;
-  isFree?: boolean;
-}
 
 const WEEKLY_EVENTS_BY_CALENDAR_ID: Record<string, WeeklyEvent[]> = {
   work: [
@@ -29,33 +19,7 @@ const WEEKLY_EVENTS_BY_CALENDAR_ID: Record<string, WeeklyEvent[]> = {
   personal: [{ title: 'Dinner with Sam', weekdays: [5], times: ['19:30', '21:30'], isFree: true }],
 };
 
-function buildOccurrence(
-  { title, times, isFree }: WeeklyEvent,
-  day: string,
-  timeZone: string,
-): CalendarEvent {
-  const id = `${title}@${day}`;
-  if (!times) return { id, title, isAllDay: true, firstDay: day, lastDay: day };
-  return {
-    id,
-    title,
-    isAllDay: false,
-    isBusy: !isFree,
-    startAt: getZonedInstant(day, times[0], timeZone).toISOString(),
-    endAt: getZonedInstant(day, times[1], timeZone).toISOString(),
-  };
-}
-
-export function listSampleEvents({
-  calendarIds,
-  firstDay,
-  lastDay,
-  timeZone,
-}: EventQuery): CalendarEvent[] {
-  const weeklyEvents = calendarIds.flatMap((id) => WEEKLY_EVENTS_BY_CALENDAR_ID[id] ?? []);
-  return listDays(firstDay, countDaysBetween(firstDay, lastDay) + 1).flatMap((day) =>
-    weeklyEvents
-      .filter((event) => event.weekdays.includes(getWeekdayIndex(day)))
-      .map((event) => buildOccurrence(event, day, timeZone)),
-  );
+export function listSampleEvents(query: EventQuery): CalendarEvent[] {
+  const weeklyEvents = query.calendarIds.flatMap((id) => WEEKLY_EVENTS_BY_CALENDAR_ID[id] ?? []);
+  return listOccurrences(weeklyEvents, query);
 }

@@ -1,16 +1,14 @@
-import { useState } from 'react';
 import { type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useToday } from '@/context/ClockContext';
-import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { type TaskFields, type TaskFormInput, taskFormSchema } from '@/domain/planner/formSchemas';
 import type { Task } from '@/domain/planner/schemas';
-import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
-import { type DiscardDialogProps, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay, formatDuration } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
@@ -27,19 +25,16 @@ interface TaskEditor {
   form: TaskForm;
   discardDialogProps: DiscardDialogProps;
   submitForm: () => void;
-  deleteSavedTask: () => void;
+  deleteAndClose: () => void;
 }
 
 export function useTaskEditor(): TaskEditor {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const params = useRouteParams<'TaskEditor'>();
   const today = useToday();
-  const { ids } = useServices();
   const { showToast } = useToast();
   const deleteWithUndo = useDeleteWithUndo();
   const savedTask = useAppSelector((state) => selectRecord(state, 'tasks', params?.taskId));
-  const [newTaskId] = useState(() => ids.createId());
 
   const form = useZodForm(taskFormSchema, {
     title: savedTask?.title ?? params?.title ?? '',
@@ -49,13 +44,7 @@ export function useTaskEditor(): TaskEditor {
     clientId: savedTask?.clientId ?? null,
   });
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
-  const guard = useDiscardGuard(isDirty);
-
-  function closeEditor(): void {
-    guard.allowLeaving();
-    // After a double tap, a second `goBack` would close the screen underneath.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
 
   function saveTask(fields: TaskFields): void {
     if (savedTask) {
@@ -65,33 +54,30 @@ export function useTaskEditor(): TaskEditor {
       );
       dispatch(updateTask(savedTask.id, Object.fromEntries(editedEntries)));
     } else {
-      dispatch(createTask(newTaskId, fields));
+      dispatch(createTask(fields));
     }
     if (fields.day !== savedTask?.day) {
       const messageKey =
         fields.day === today ? 'planner.editor.savedToday' : 'planner.editor.savedOnDay';
       showToast({ message: translate(messageKey, { day: formatDay(fields.day, 'long') }) });
     }
-    closeEditor();
   }
 
   function deleteSavedTask(): void {
-    // A second toast would replace the first, which makes the deletion final.
-    if (!savedTask || !navigation.isFocused()) return;
+    if (!savedTask) return;
     deleteWithUndo({
       collection: 'tasks',
       id: savedTask.id,
       message: translate('planner.editor.deleted'),
       deleteThunk: deleteTask(savedTask.id),
     });
-    closeEditor();
   }
 
   return {
     savedTask,
     form,
-    discardDialogProps: guard.dialogProps,
-    submitForm: form.handleSubmit(saveTask),
-    deleteSavedTask,
+    discardDialogProps,
+    submitForm: form.handleSubmit((fields) => commitAndClose(() => saveTask(fields))),
+    deleteAndClose: () => commitAndClose(deleteSavedTask),
   };
 }

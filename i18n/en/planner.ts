@@ -7,14 +7,14 @@ export const planner = {
     previous: 'Previous week',
     next: 'Next week',
     goToToday: 'Go to today',
-    heavyDays: '%{dayCount} heavy days in this week',
+    heavyDays: '%{dayCount} heavy days',
   },
   dayPicker: { label: 'Choose a day', hint: 'Hours show the free time on each day.' },
   overload: {
     weekTitle: 'Overloaded week',
     weekMessage: '%{dayCount} days are above 90% of your capacity.',
     dayMessage: 'This takes %{weekday} to %{planned} of %{capacity}.',
-    chooseLightestDay: '%{day} instead (%{free} free)',
+    chooseLightestDay: 'Lightest day: %{day} (%{free} free)',
   },
   capacity: {
     summary: '%{planned} of %{capacity} planned',
@@ -25,7 +25,6 @@ export const planner = {
     editMeetingTime: 'Edit meeting time',
   },
   agenda: {
-    title: 'Agenda',
     addTask: 'Add task',
     editTask: 'Edit %{title}',
     allDay: 'All day',

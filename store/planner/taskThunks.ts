@@ -16,13 +16,13 @@ function selectScheduledStepOfTask(state: RootState, taskId: string): CoachStep 
   return step?.state === 'scheduled' && getCoachTaskId(step) === taskId ? step : null;
 }
 
-export function createTask(taskId: string, fields: TaskFields): AppThunk {
-  return (dispatch, _getState, { clock }) => {
+export function createTask(fields: TaskFields): AppThunk {
+  return (dispatch, _getState, { clock, ids }) => {
     const createdAt = clock.getNow().toISOString();
     dispatch(
       createRecord('tasks', {
         ...fields,
-        id: taskId,
+        id: ids.createId(),
         source: 'user',
         stepId: null,
         done: false,
