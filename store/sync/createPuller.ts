@@ -13,6 +13,8 @@ import type { SyncContext } from './syncContext';
 import { firstPullProgressed } from './syncStatusSlice';
 
 export const PAGE_SIZE = 250;
+/** A download resumes with this size and doubles it, in case a full page exceeded the timeout. */
+const RESUME_PAGE_SIZE = 10;
 
 /** Returns the function that pulls. It calls `onDownloaded` directly before `pullCompleted`. */
 export function createPuller(
@@ -35,6 +37,7 @@ export function createPuller(
     startRevision: number,
     onPage: (isLastPage: boolean) => void,
   ): Promise<void> {
+    let size = downloads.has(collection) ? RESUME_PAGE_SIZE : PAGE_SIZE;
     const documents = downloads.get(collection) ?? [];
     downloads.set(collection, documents);
 
@@ -42,11 +45,12 @@ export function createPuller(
     while (!isLastPage) {
       const after = documents.at(-1) ?? { revision: startRevision };
       const page = await sendWithTimeout(
-        () => remote.listDocuments(uid, collection, { after, size: PAGE_SIZE }),
+        () => remote.listDocuments(uid, collection, { after, size }),
         signal,
       );
       documents.push(...page);
-      isLastPage = page.length < PAGE_SIZE;
+      isLastPage = page.length < size;
+      size = Math.min(size * 2, PAGE_SIZE);
       onPage(isLastPage);
     }
   }

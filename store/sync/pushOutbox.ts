@@ -9,6 +9,8 @@ import type { SyncContext } from './syncContext';
 
 /** After this many batches lose the race for the next revision, the run fails and backs off. */
 const MAX_CONFLICT_COUNT = 5;
+/** A batch ends at this JSON length, so that long diaries upload within the request timeout. */
+const TARGET_BATCH_LENGTH = 50_000;
 
 function buildWrite({
   collection,
@@ -22,6 +24,17 @@ function buildWrite({
     id,
     fields: record && !isCreation ? pickFields(record, changedFields) : record,
   };
+}
+
+function takeBatch(entries: OutboxEntry[]): OutboxEntry[] {
+  const batch: OutboxEntry[] = [];
+  let batchLength = 0;
+  for (const entry of entries.slice(0, MAX_BATCH_RECORD_COUNT)) {
+    batch.push(entry);
+    batchLength += JSON.stringify(buildWrite(entry)).length;
+    if (batchLength >= TARGET_BATCH_LENGTH) break;
+  }
+  return batch;
 }
 
 async function pushBatch(
@@ -75,9 +88,7 @@ export async function pushOutbox(
     const batchableEntries = entries.filter(
       (entry) => !entry.isRefused && !isolatedKeys.has(getOutboxKey(entry)),
     );
-    return batchableEntries.length > 0
-      ? batchableEntries.slice(0, MAX_BATCH_RECORD_COUNT)
-      : entries.slice(0, 1);
+    return batchableEntries.length > 0 ? takeBatch(batchableEntries) : entries.slice(0, 1);
   }
 
   async function handleRefusal(entries: OutboxEntry[]): Promise<void> {
