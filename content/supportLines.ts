@@ -27,7 +27,7 @@ const SUPPORT_BY_COUNTRY: Record<string, CountrySupport> = {
     emergencyNumber: '999',
     crisisLines: [createPhoneLine('Samaritans', '116 123', 'Someone to listen, whatever it is')],
     professionLines: [
-      createPhoneLine('LawCare', '0800 279 6888', 'For people in the law. Not open at night.'),
+      createPhoneLine('LawCare', '0800 279 6888', 'For lawyers, in office hours'),
       createWebsiteLine('caba', 'https://caba.org.uk', 'For chartered accountants'),
       createWebsiteLine(
         'ICAS Cares',

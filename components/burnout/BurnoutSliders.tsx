@@ -32,7 +32,7 @@ export function BurnoutSliders({ inputs, onChange }: BurnoutSlidersProps): React
   }
 
   return (
-    <VStack gap="md" justify="space-around" style={{ flexGrow: 1 }}>
+    <VStack gap="sm" justify="space-around" style={{ flexGrow: 1 }}>
       {BURNOUT_FACTORS.map((factor) => (
         <LabeledSlider
           key={factor}

@@ -39,8 +39,6 @@ export function CheckInForm(options: CheckInFormOptions): ReactElement {
         control={control}
         name="note"
         label={translate('burnout.checkIn.note')}
-        placeholder={translate('burnout.checkIn.note')}
-        isLabelHidden
         multiline
         minLines={1}
         maxLines={4}

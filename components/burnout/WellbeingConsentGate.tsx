@@ -29,7 +29,7 @@ export function WellbeingConsentGate({ title, children }: WellbeingConsentGatePr
       footer={
         <>
           <Button
-            label={translate('privacy.consents.wellbeing.grant')}
+            label={translate('onboarding.wellbeing.consent')}
             onPress={() => dispatch(setWellbeingConsent(true))}
           />
           <Button variant="ghost" label={translate('common.notNow')} onPress={navigation.goBack} />
@@ -39,7 +39,7 @@ export function WellbeingConsentGate({ title, children }: WellbeingConsentGatePr
       <EmptyState
         icon="pulse-outline"
         title={translate('privacy.consents.wellbeing.grantTitle')}
-        message={`${translate('privacy.consents.wellbeing.grantMessage')} ${translate('burnout.consentOptional')}`}
+        message={`${translate('onboarding.wellbeing.consentDetail')} ${translate('burnout.consentOptional')}`}
       />
       <AppText variant="caption" align="center">
         {translate('burnout.disclaimer')}

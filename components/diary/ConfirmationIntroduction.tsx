@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { VStack } from '@/components/VStack';
+import { useSession } from '@/context/SessionContext';
 import { BURNOUT_FACTORS } from '@/domain/burnout/burnoutScore';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAnalysisAvailability } from '@/hooks/diary/useAnalysisAvailability';
@@ -12,6 +13,7 @@ import { translate } from '@/i18n/translate';
 /** Says where the sliders' values came from, and which of them the user still has to set. */
 export function ConfirmationIntroduction({ entry }: { entry: DiaryEntry }): ReactElement {
   const navigation = useAppNavigation();
+  const { isDemo } = useSession();
   const availability = useAnalysisAvailability();
   const isAnalysed = entry.status === 'analysed';
   const missingFactorNames = BURNOUT_FACTORS.filter((factor) => entry[factor] === null).map(
@@ -20,6 +22,9 @@ export function ConfirmationIntroduction({ entry }: { entry: DiaryEntry }): Reac
 
   return (
     <>
+      {isDemo && !isAnalysed && (
+        <Banner tone="neutral" message={translate('diary.analysis.demo')} />
+      )}
       {!isAnalysed && availability === 'lapsed' && (
         <Banner
           tone="neutral"

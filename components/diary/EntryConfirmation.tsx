@@ -61,7 +61,6 @@ export function EntryConfirmation({ entry }: { entry: DiaryEntry }): ReactElemen
         </>
       }
     >
-      <SummaryCard entry={entry} />
       <ConfirmationIntroduction entry={entry} />
       <Controller
         control={control}
@@ -76,6 +75,7 @@ export function EntryConfirmation({ entry }: { entry: DiaryEntry }): ReactElemen
         multiline
         minLines={2}
       />
+      <SummaryCard entry={entry} />
       <DiscardDialog {...discardGuard.dialogProps} />
     </EntryLayout>
   );

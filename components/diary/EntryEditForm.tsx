@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { BurnoutSliders } from '@/components/burnout/BurnoutSliders';
@@ -6,33 +6,29 @@ import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
-import { diaryEditSchema, getEntryInputs } from '@/domain/diary/diaryForms';
+import { type DiaryEdit, diaryEditSchema, getEntryInputs } from '@/domain/diary/diaryForms';
 import type { DiaryEntry } from '@/domain/diary/schemas';
-import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { pickChangedFields } from '@/domain/forms/pickChangedFields';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { translate } from '@/i18n/translate';
 import { editDiaryEntry } from '@/store/diary/diaryThunks';
 
 export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  const { control, formState, handleSubmit } = useZodForm(diaryEditSchema, {
+  const [initialValues] = useState<DiaryEdit>({
     transcript: entry.transcript,
     inputs: getEntryInputs(entry),
     progress: entry.progress,
     summary: entry.summary,
   });
-  const { dirtyFields, isDirty, isSubmitSuccessful } = formState;
-  const discardGuard = useDiscardGuard(isDirty);
+  const { control, formState, handleSubmit } = useZodForm(diaryEditSchema, initialValues);
+  const { discardDialogProps, commitAndClose } = useEditorExit(formState.isDirty);
 
-  // Only edited fields are saved, so that a change pulled while the form is open is kept.
   const saveEntry = handleSubmit((values) => {
-    const editedEntries = Object.entries(values).filter(([name]) => name in dirtyFields);
-    dispatch(editDiaryEntry(entry.id, Object.fromEntries(editedEntries)));
-    discardGuard.allowLeaving();
-    navigation.goBack();
+    const editedFields = pickChangedFields(initialValues, values);
+    commitAndClose(() => dispatch(editDiaryEntry(entry.id, editedFields)));
   });
 
   return (
@@ -42,7 +38,7 @@ export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
       footer={
         <Button
           label={translate('common.save')}
-          isDisabled={isSubmitSuccessful}
+
           onPress={saveEntry}
         />
       }
@@ -78,7 +74,7 @@ export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
           />
         </>
       )}
-      <DiscardDialog {...discardGuard.dialogProps} />
+      <DiscardDialog {...discardDialogProps} />
     </Screen>
   );
 }

@@ -18,8 +18,8 @@ export function EntryWithoutConsent({ entry }: { entry: DiaryEntry }): ReactElem
         tone="neutral"
         icon="pulse-outline"
         title={translate('privacy.consents.wellbeing.grantTitle')}
-        message={translate('privacy.consents.wellbeing.grantMessage')}
-        actionLabel={translate('privacy.consents.wellbeing.grant')}
+        message={translate('onboarding.wellbeing.consentDetail')}
+        actionLabel={translate('onboarding.wellbeing.consent')}
         onAction={() => dispatch(setWellbeingConsent(true))}
       />
     </EntryLayout>

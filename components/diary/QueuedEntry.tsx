@@ -15,26 +15,21 @@ export function QueuedEntry({ entry }: { entry: DiaryEntry }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
 
+  // The button is not in the footer, where Confirm appears when the analysis arrives.
   return (
-    <EntryLayout
-      entry={entry}
-      footer={
-        <>
-          <AppText variant="caption" align="center">
-            {translate('diary.analysis.waitHint')}
-          </AppText>
-          <Button
-            variant="secondary"
-            label={translate('diary.analysis.fillInMyself')}
-            onPress={() => dispatch(cancelDiaryAnalysis(entry.id))}
-          />
-        </>
-      }
-    >
+    <EntryLayout entry={entry}>
       <AiRequestStatus
         kind="analyseDiary"
         recordId={entry.id}
         onEdit={() => navigation.navigate('DiaryEditor', { entryId: entry.id })}
+      />
+      <AppText variant="secondary" align="center">
+        {translate('diary.analysis.waitHint')}
+      </AppText>
+      <Button
+        variant="neutral"
+        label={translate('diary.analysis.fillInMyself')}
+        onPress={() => dispatch(cancelDiaryAnalysis(entry.id))}
       />
     </EntryLayout>
   );

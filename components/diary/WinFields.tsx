@@ -9,13 +9,10 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { VStack } from '@/components/VStack';
 import { MAX_DIARY_WIN_COUNT } from '@/domain/ai/contracts';
 import type { DiaryConfirmation } from '@/domain/diary/diaryForms';
+import { toggleItem } from '@/domain/forms/toggleItem';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
-
-function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
 
 /** The wins to confirm. Each suggested skill is a chip that the user can switch off. */
 export function WinFields({ control }: { control: Control<DiaryConfirmation> }): ReactElement {
@@ -67,7 +64,7 @@ export function WinFields({ control }: { control: Control<DiaryConfirmation> }):
                     .filter(({ id }) => suggestedIds.includes(id))
                     .map(({ id, skill }) => ({ value: id, label: skill }))}
                   selected={field.value}
-                  onSelect={(id) => field.onChange(toggleId(field.value, id))}
+                  onSelect={(id) => field.onChange(toggleItem(field.value, id))}
                 />
               )}
             />

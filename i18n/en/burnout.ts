@@ -100,7 +100,7 @@ export const burnout = {
       other:
         'Chart of %{count} burnout scores, from %{lowest} to %{highest}. The latest is %{latest} on %{latestDay}.',
     },
-    chartHint: 'Touch the chart to read a day. Gaps are days without an entry.',
+    chartHint: 'Touch a day to read it. Gaps have no entry.',
     previousDay: 'Previous score',
     nextDay: 'Next score',
     average: 'Average',

@@ -61,12 +61,14 @@ export const diary = {
     waitHint: 'You do not need to wait here. The result will be on Home.',
     fillInMyself: 'Fill it in myself',
     request: 'Ask the AI coach instead',
+    demo: 'Outside the demo, the AI coach fills this in from what you said.',
     lapsed: 'Diary analysis needs a subscription. You can still score the day yourself.',
   },
 
   confirmation: {
     title: 'How was the day?',
-    analysedHint: 'These are the AI coach’s estimates. Adjust anything that is off.',
+    analysedHint:
+      'These answers, and the wins below, are the AI coach’s reading. Adjust anything that is off.',
     manualHint: 'Set the four answers yourself. They count towards your score once you confirm.',
     notMentioned: 'Not in your diary, so please set: %{factors}.',
     win: 'Win %{number}',
@@ -102,7 +104,7 @@ export const diary = {
     today: 'Today’s diary',
     not_started: {
       title: 'Nothing recorded yet',
-      hint: 'Five questions, about five minutes. Talk or type.',
+      hint: 'Talk or type for about five minutes.',
       action: 'Start Diary',
     },
     draft: {
