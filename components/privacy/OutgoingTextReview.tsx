@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { HStack } from '@/components/HStack';
@@ -10,7 +9,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
 import { selectProtectedNames } from '@/store/privacy/privacySelectors';
 
-import { HighlightedCodeNames } from './HighlightedCodeNames';
+import { OutgoingText } from './OutgoingText';
 
 interface OutgoingTextReviewProps {
   text: string;
@@ -40,9 +39,7 @@ export function OutgoingTextReview({ text, onAddName }: OutgoingTextReviewProps)
         </Field>
       )}
       <Field label={translate('privacy.preview.outgoingText')}>
-        <AppText>
-          <HighlightedCodeNames text={pseudonymizeText(text, protectedNames)} />
-        </AppText>
+        <OutgoingText text={pseudonymizeText(text, protectedNames)} />
       </Field>
     </>
   );

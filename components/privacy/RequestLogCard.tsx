@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,10 +8,9 @@ import { getLocalTime, getLogicalDate } from '@/domain/time/zonedTime';
 import { formatRelativeDay, formatTime } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
 import type { RequestLogEntry } from '@/store/ai/requestLogSlice';
-import { colors } from '@/theme/colors';
-import { radii, spacing } from '@/theme/spacing';
 
 import { HighlightedCodeNames } from './HighlightedCodeNames';
+import { OutgoingText } from './OutgoingText';
 
 function getSummaryText({ payload }: RequestLogEntry): string {
   if ('transcript' in payload) return payload.transcript;
@@ -27,7 +25,7 @@ export function RequestLogCard({ entry }: { entry: RequestLogEntry }): ReactElem
   const sentAt = new Date(entry.sentAt);
 
   return (
-    <Card gap="xxs" style={styles.card}>
+    <Card gap="xxs">
       <AppText role="heading" variant="bodyStrong">
         {translate(`privacy.requestLog.kinds.${entry.kind}`)}
       </AppText>
@@ -45,22 +43,7 @@ export function RequestLogCard({ entry }: { entry: RequestLogEntry }): ReactElem
         label={translate(isExpanded ? 'privacy.requestLog.collapse' : 'privacy.requestLog.expand')}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && (
-        <AppText variant="caption" selectable style={styles.payload}>
-          <HighlightedCodeNames text={JSON.stringify(entry.payload, null, 1)} />
-        </AppText>
-      )}
+      {isExpanded && <OutgoingText isJson text={JSON.stringify(entry.payload, null, 1)} />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xxs },
-  payload: {
-    marginBottom: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radii.chip,
-    backgroundColor: colors.page,
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-  },
-});

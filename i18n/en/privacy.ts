@@ -33,7 +33,7 @@ export const privacy = {
     editTitle: 'Edit client',
     name: 'Client name',
     nameHint: 'Capitals, accents, spacing and endings such as Ltd or GmbH are covered for you.',
-    aliasesHint: 'Short forms, project names or key people. Separate them with commas.',
+    aliasesHint: 'Short forms, brands or project names. Separate them with commas.',
     remove: 'Remove client',
   },
   picker: {
@@ -83,7 +83,7 @@ export const privacy = {
   },
   lock: {
     title: 'App lock',
-    subtitle: 'Face, fingerprint or passcode to open',
+    subtitle: 'Face, fingerprint or passcode',
     prompt: 'Unlock Steadway',
     enablePrompt: 'Turn on the app lock',
     unavailable: 'Set a passcode in your phone’s settings first.',
@@ -124,7 +124,7 @@ export const privacy = {
     },
     ai: {
       title: 'AI processing',
-      off: 'The coach uses built-in suggestions',
+      off: 'Built-in suggestions only',
       withdrawTitle: 'Stop AI processing?',
       withdrawMessage:
         'Nothing more goes to %{provider}, including requests that are waiting. The coach uses built-in suggestions instead.',

@@ -7,7 +7,7 @@ export const sponsors = {
   summary: {
     supporters: 'On your side',
     supporterCount: '%{supporterCount} of %{totalCount}',
-    overdue: 'Overdue a conversation',
+    overdue: 'Due a catch-up',
   },
   sections: {
     overdue: 'Overdue',
@@ -47,7 +47,7 @@ export const sponsors = {
     editTitle: 'Edit person',
     name: 'Full name',
     nameHint: 'The first name and the surname are hidden from the AI too.',
-    aliasesHint: 'Nicknames or initials. Separate them with commas.',
+    aliasesHint: 'Nicknames or other spellings. Separate them with commas.',
     role: 'Role in the decision',
     roleHint: '%{description} Overdue after %{dayCount} days without contact.',
     stance: 'Stance on your promotion',
