@@ -41,7 +41,7 @@ const LEVELS_BY_LADDER: Record<LadderId, readonly LevelDefinition[]> = {
     {
       id: LAW_PARTNER_LEVEL_ID,
       label: 'Partner',
-      labelByCountry: { US: 'Partner (non-equity)', DE: 'Salary Partner' },
+      labelByCountry: { US: 'Non-equity partner', DE: 'Salary Partner' },
       hint: 'Salaried or fixed share',
     },
     {
@@ -136,11 +136,6 @@ export function getDefaultTargetLevelId(currentLevelId: string): string | null {
   return higherLevelIds.includes(LAW_PARTNER_LEVEL_ID)
     ? LAW_PARTNER_LEVEL_ID
     : (higherLevelIds[0] ?? null);
-}
-
-/** True when both levels are on one ladder and `targetLevelId` is the higher. */
-export function isValidLevelPair(currentLevelId: string, targetLevelId: string): boolean {
-  return getHigherLevels(currentLevelId).some((level) => level.id === targetLevelId);
 }
 
 /** The levels reached after `currentLevelId`, ending with the target. Empty for an invalid pair. */

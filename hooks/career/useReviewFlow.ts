@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type Control, useFormState } from 'react-hook-form';
+import { type Control, type FieldErrors, useFormState } from 'react-hook-form';
 
 import { useToday } from '@/context/ClockContext';
 import { useToast } from '@/context/ToastContext';
@@ -50,13 +50,14 @@ export function useReviewFlow(): ReviewFlowState {
     });
   }
 
-  async function submitStep(): Promise<void> {
-    if (step === 'milestones' && !(await form.trigger('newMilestones', { shouldFocus: true })))
-      return;
-
+  function advanceOrSave(answers: ReviewFormValues): void {
     const nextStep = REVIEW_STEPS[stepIndex + 1];
     if (nextStep) setStep(nextStep);
-    else await form.handleSubmit(saveAndClose)();
+    else saveAndClose(answers);
+  }
+
+  function showInvalidStep(errors: FieldErrors<ReviewFormValues>): void {
+    setStep(errors.newMilestones ? 'milestones' : 'schedule');
   }
 
   return {
@@ -64,6 +65,6 @@ export function useReviewFlow(): ReviewFlowState {
     control: form.control,
     discardDialogProps,
     showPreviousStep: () => setStep(REVIEW_STEPS[stepIndex - 1] ?? step),
-    submitStep,
+    submitStep: form.handleSubmit(advanceOrSave, showInvalidStep),
   };
 }

@@ -95,6 +95,21 @@ describe('Career', () => {
     expect(screen.getByLabelText('Business development: from 2 to 4')).toBeOnTheScreen();
   });
 
+  it("clears a new milestone's error in a review once its title is corrected", async () => {
+    await renderApp({ records });
+    await navigateTo('PlanReview');
+    await pressControl('Continue');
+    await pressControl('Continue');
+    await pressControl('Add a milestone');
+    await enterText('New milestone 1', 'x'.repeat(201));
+    await pressControl('Continue');
+    await screen.findByText('Keep this to 200 characters or fewer.');
+
+    await enterText('New milestone 1', 'Secondment');
+
+    expect(screen.queryByText('Keep this to 200 characters or fewer.')).toBeNull();
+  });
+
   it('asks before discarding a review with a changed rating', async () => {
     await renderApp({ records });
     await navigateTo('PlanReview');

@@ -3,7 +3,6 @@ import {
   getLevelLabel,
   getLevels,
   getPromotionLevelIds,
-  isValidLevelPair,
   LADDER_IDS,
 } from '@/content/career/ladders';
 
@@ -18,7 +17,7 @@ describe('career ladders', () => {
 
   it.each([
     ['GB', 'Partner'],
-    ['US', 'Partner (non-equity)'],
+    ['US', 'Non-equity partner'],
     ['DE', 'Salary Partner'],
     ['NZ', 'Partner'],
   ])('labels a law partner in %s as %s', (country, expectedLabel) => {
@@ -51,7 +50,7 @@ describe('career ladders', () => {
     ['law-associate', 'law-associate'],
     ['law-associate', 'mbb-partner'],
     ['unknown', 'law-partner'],
-  ])('rejects %s to %s as a level pair', (currentLevelId, targetLevelId) => {
-    expect(isValidLevelPair(currentLevelId, targetLevelId)).toBe(false);
+  ])('has no promotions from %s to %s', (currentLevelId, targetLevelId) => {
+    expect(getPromotionLevelIds(currentLevelId, targetLevelId)).toEqual([]);
   });
 });
