@@ -37,6 +37,17 @@ it('counts an existing win as evidence once it is tagged', async () => {
   expect(screen.getByText('Evidence for 1 of 2 skills')).toBeOnTheScreen();
 });
 
+it('stops counting a win as evidence once its tag is removed', async () => {
+  await renderApp({ records: { ...records, wins: [buildWin({ skillGapIds: ['skill-gap-2'] })] } });
+  await navigateTo('WinEditor', { winId: 'win-1' });
+
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Advocacy' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await navigateTo('PromotionCase');
+
+  expect(screen.getByText('Evidence for 0 of 2 skills')).toBeOnTheScreen();
+});
+
 it('shares the PDF with code names by default', async () => {
   const { services } = await renderApp({ records });
   await navigateTo('CaseExport');
