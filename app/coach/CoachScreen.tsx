@@ -4,11 +4,14 @@ import { Composer } from '@/components/coach/Composer';
 import { Conversation } from '@/components/coach/Conversation';
 import { LapsedCoach } from '@/components/coach/LapsedCoach';
 import { MessageRequestStatus } from '@/components/coach/MessageRequestStatus';
+import { MilestoneChangeOffer } from '@/components/coach/MilestoneChangeOffer';
 import { StepPrompt } from '@/components/coach/StepPrompt';
+import { StepRequestStatus } from '@/components/coach/StepRequestStatus';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useActivePause } from '@/hooks/pause/useActivePause';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
 import { selectAiConsent } from '@/store/ai/aiSelectors';
@@ -17,6 +20,7 @@ export function CoachScreen(): ReactElement {
   const navigation = useAppNavigation();
   const isSubscribed = useIsSubscribed();
   const consent = useAppSelector(selectAiConsent);
+  const isPaused = useActivePause() !== null;
 
   if (!isSubscribed) return <LapsedCoach />;
   return (
@@ -26,17 +30,18 @@ export function CoachScreen(): ReactElement {
       actions={
         <IconButton
           icon="pause"
-          variant="filled"
-          accessibilityLabel={translate('pause.title')}
+          variant={isPaused ? 'accent' : 'filled'}
+          accessibilityLabel={translate(isPaused ? 'pause.activeTitle' : 'pause.title')}
           onPress={() => navigation.navigate('Pause')}
         />
       }
       isScrollable={false}
       footer={<Composer />}
     >
-      <Conversation>
+      <Conversation dayHeader={<StepPrompt />}>
         <MessageRequestStatus />
-        <StepPrompt />
+        <StepRequestStatus />
+        <MilestoneChangeOffer />
       </Conversation>
     </Screen>
   );

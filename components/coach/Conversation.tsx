@@ -50,12 +50,14 @@ export function Conversation({ children }: { children?: ReactNode }): ReactEleme
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       indicatorStyle="white"
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { marginTop: spacing.xs },
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
   intro: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { HStack } from '@/components/HStack';
@@ -27,13 +28,18 @@ export function FollowUpAnswers({ step }: { step: ActiveStep }): ReactElement {
   return (
     <HStack wrap>
       {FOLLOW_UP_ANSWERS.map((answer) => (
-        <Chip
-          key={answer}
-          label={translate(`coach.answers.${answer}`)}
-          isSelected={answer === 'done' && isTaskDone}
-          onPress={() => submitAnswer(answer)}
-        />
+        <View key={answer} style={styles.answer}>
+          <Chip
+            label={translate(`coach.answers.${answer}`)}
+            isSelected={answer === 'done' && isTaskDone}
+            onPress={() => submitAnswer(answer)}
+          />
+        </View>
       ))}
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  answer: { flexGrow: 1 },
+});

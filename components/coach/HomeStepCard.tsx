@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { LockedCard } from '@/components/billing/LockedCard';
 import { CrisisSupportCard } from '@/components/burnout/CrisisSupportCard';
 import { CompactStepCard } from '@/components/coach/CompactStepCard';
+import { MilestoneChangeOffer } from '@/components/coach/MilestoneChangeOffer';
 import { StepPrompt } from '@/components/coach/StepPrompt';
+import { StepRequestStatus } from '@/components/coach/StepRequestStatus';
 import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
 import { useActiveStep } from '@/hooks/coach/useActiveStep';
 import { useActivePause } from '@/hooks/pause/useActivePause';
@@ -26,6 +28,8 @@ export function HomeStepCard(): ReactElement {
     <>
       {activeStep && !isPaused && <CompactStepCard step={activeStep} />}
       {activeStep?.state === 'proposed' && activeStep.isCrisisDetected && <CrisisSupportCard />}
+      <StepRequestStatus />
+      <MilestoneChangeOffer />
       <StepPrompt />
     </>
   );

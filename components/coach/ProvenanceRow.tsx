@@ -14,7 +14,7 @@ import { spacing } from '@/theme/spacing';
 
 const PROVENANCE_ICONS: Record<Provenance, IconName> = {
   ai: 'sparkles-outline',
-  catalog: 'phone-portrait-outline',
+  catalog: 'book-outline',
   user: 'create-outline',
 };
 

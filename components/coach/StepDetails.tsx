@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
-import { HStack } from '@/components/HStack';
 import { IconText } from '@/components/IconText';
 import { useToday } from '@/context/ClockContext';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
@@ -18,17 +16,16 @@ export function StepDetails({ step }: { step: ActiveStep }): ReactElement {
     selectRecord(state, 'tasks', step.embeddedTaskId),
   );
   const hasSuggestedDay = step.state === 'proposed' && step.suggestedDay >= today;
+  const timingLabels = [
+    formatDuration(step.minutes),
+    step.deepWork && translate('coach.step.deepWork'),
+    hasSuggestedDay && formatRelativeDay(step.suggestedDay, today),
+  ];
 
   return (
     <>
-      <HStack wrap>
-        <Badge icon="time-outline" label={formatDuration(step.minutes)} />
-        {hasSuggestedDay && (
-          <Badge icon="calendar-outline" label={formatRelativeDay(step.suggestedDay, today)} />
-        )}
-        {step.deepWork && <Badge icon="flash-outline" label={translate('coach.step.deepWork')} />}
-      </HStack>
       {step.rationale !== '' && <AppText variant="secondary">{step.rationale}</AppText>}
+      <IconText icon="time-outline" text={timingLabels.filter(Boolean).join(' · ')} />
       {milestone && (
         <IconText
           icon="flag-outline"

@@ -4,10 +4,11 @@ import type { StepProposal } from '@/domain/ai/contracts';
 import { formatEmbeddedText } from '@/domain/career/formatEmbeddedText';
 import type { CatalogStep } from '@/domain/career/templateSchemas';
 import { findRejectionReason, type StepHistory } from '@/domain/coach/adaptation';
-import { fitProposal, listAvailableDays } from '@/domain/coach/fitProposal';
+import { findLightestDay, fitProposal, listAvailableDays } from '@/domain/coach/fitProposal';
 import type { CoachStep } from '@/domain/coach/schemas';
 
 const TASK_PLACEHOLDER = '{task}';
+const SUGGESTED_DAY_WINDOW_SIZE = 3;
 
 export type CandidateStep = Omit<CatalogStep, 'skill'>;
 
@@ -50,13 +51,18 @@ function listPreferredDays({ context, firstPreferredDay }: BuiltInCoachInput): C
   return listAvailableDays(context.days).filter(({ day }) => day >= firstPreferredDay);
 }
 
+function chooseSuggestedDay(input: BuiltInCoachInput): string {
+  const nearestDays = listPreferredDays(input).slice(0, SUGGESTED_DAY_WINDOW_SIZE);
+  return findLightestDay(nearestDays)?.day ?? input.context.today;
+}
+
 function buildFullForm(candidateStep: CandidateStep, input: BuiltInCoachInput): StepProposal {
   return {
     text: candidateStep.text,
     rationale: candidateStep.rationale,
     milestoneId: input.milestoneId,
     minutes: candidateStep.minutes,
-    suggestedDay: listPreferredDays(input)[0]?.day ?? input.context.today,
+    suggestedDay: chooseSuggestedDay(input),
     deepWork: candidateStep.deepWork,
     embeddedTaskId: null,
   };

@@ -16,8 +16,8 @@ export const pause = {
   end: 'Resume now',
   card: {
     title: 'Paused until %{day}',
-    crunch: 'No steps during the crunch. Check-ins carry on.',
-    leave: 'No steps while you are away. Check-ins carry on.',
+    crunch: 'No steps during the crunch',
+    leave: 'No steps while you are away',
   },
   return: {
     leadIn: 'Welcome back',

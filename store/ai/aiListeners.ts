@@ -8,6 +8,7 @@ import {
 import { selectAiConsent, selectAiRequest, selectAiRequests } from '@/store/ai/aiSelectors';
 import { aiRequestFailed, retryAiRequests, retryDelayElapsed } from '@/store/ai/aiSlice';
 import { selectSubscription } from '@/store/billing/billingSelectors';
+import { refreshSubscription } from '@/store/billing/billingThunks';
 import { sessionStarted } from '@/store/lifecycle/lifecycleActions';
 import { recordsEdited } from '@/store/records/recordChanges';
 import { calculateRetryDelayMs } from '@/store/sync/calculateRetryDelay';
@@ -65,6 +66,14 @@ export function registerAiListeners(startListening: AppStartListening): void {
       await delay(calculateRetryDelayMs(request.failureCount));
       // A request that has changed was already resumed, and any later failure has its own delay.
       if (selectAiRequest(getState(), key) === request) dispatch(retryDelayElapsed(key));
+    },
+  });
+
+  // The server's refusal means that the cached subscription is out of date.
+  startListening({
+    actionCreator: aiRequestFailed,
+    effect: async ({ payload }, { dispatch }) => {
+      if (payload.failure === 'subscription_required') await dispatch(refreshSubscription());
     },
   });
 }
