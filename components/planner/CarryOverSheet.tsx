@@ -66,6 +66,7 @@ export function CarryOverSheet({ tasks, onClose }: CarryOverSheetProps): ReactEl
         <OverloadWarning
           day={targetDay}
           addedMinutes={sumTaskMinutes(selectedTasks)}
+          replacedTasks={selectedTasks}
           onSelectDay={setTargetDay}
         />
       )}

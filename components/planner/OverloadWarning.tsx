@@ -21,7 +21,6 @@ function formatMessage({ isWeekOverloaded, amberDayCount, dayLoad }: Overload): 
   const daySentence = translate('planner.overload.dayMessage', {
     weekday: formatDay(dayLoad.day, 'weekday'),
     planned: formatDuration(dayLoad.plannedMinutes),
-    capacity: formatDuration(dayLoad.capacityMinutes),
   });
   if (!isWeekOverloaded) return daySentence;
   return dayLoad.level === 'normal' ? weekSentence : `${weekSentence} ${daySentence}`;
@@ -37,8 +36,8 @@ function formatSuggestion({ day, freeMinutes }: DayLoad, today: string): string 
 interface OverloadWarningProps {
   day: string;
   addedMinutes: number;
-  /** The saved version of a task being edited, which `addedMinutes` replaces. */
-  replacedTask?: Pick<Task, 'day' | 'minutes'> | null;
+  /** Saved tasks that are being edited or moved, and that `addedMinutes` replaces. */
+  replacedTasks?: readonly Task[];
   onSelectDay: (day: string) => void;
 }
 
@@ -46,14 +45,15 @@ interface OverloadWarningProps {
 export function OverloadWarning({
   day,
   addedMinutes,
-  replacedTask,
+  replacedTasks = [],
   onSelectDay,
 }: OverloadWarningProps): ReactElement | null {
   const today = useToday();
   const savedLoads = useDayLoads(getWeekStart(day), OVERLOAD_DAY_COUNT);
-  const loads = replacedTask
-    ? addTaskMinutes(savedLoads, replacedTask.day, -replacedTask.minutes)
-    : savedLoads;
+  const loads = replacedTasks.reduce(
+    (currentLoads, task) => addTaskMinutes(currentLoads, task.day, -task.minutes),
+    savedLoads,
+  );
   const overload = detectOverload({ loads, day, addedMinutes, today });
   useAnnouncement(overload && formatTitle(overload));
   if (!overload) return null;

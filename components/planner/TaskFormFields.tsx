@@ -38,7 +38,6 @@ export function TaskFormFields({
         autoFocus={isNewTask}
         // A saved title is shown whole, because a coach's step can be a full sentence.
         multiline={!isNewTask}
-        minLines={2}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={() => onSubmit()}

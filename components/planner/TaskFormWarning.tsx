@@ -23,7 +23,7 @@ export function TaskFormWarning({ form, savedTask }: TaskFormWarningProps): Reac
     <OverloadWarning
       day={day}
       addedMinutes={minutes}
-      replacedTask={savedTask}
+      replacedTasks={savedTask ? [savedTask] : []}
       onSelectDay={(lightestDay) => form.setValue('day', lightestDay, { shouldDirty: true })}
     />
   );

@@ -2,6 +2,7 @@ import { type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useToday } from '@/context/ClockContext';
 import { useToast } from '@/context/ToastContext';
+import { isWithinFocusHours } from '@/domain/planner/focusHours';
 import { type TaskFields, type TaskFormInput, taskFormSchema } from '@/domain/planner/formSchemas';
 import type { Task } from '@/domain/planner/schemas';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
@@ -9,10 +10,12 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
 import { useEditorExit } from '@/hooks/useEditorExit';
+import { useLocalTime } from '@/hooks/useLocalTime';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay, formatDuration } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
 import { createTask, deleteTask, updateTask } from '@/store/planner/taskThunks';
+import { selectProfile } from '@/store/profile/profileSelectors';
 import { selectRecord } from '@/store/records/recordSelectors';
 
 const DEFAULT_TASK_MINUTES = 30;
@@ -32,6 +35,8 @@ export function useTaskEditor(): TaskEditor {
   const dispatch = useAppDispatch();
   const params = useRouteParams<'TaskEditor'>();
   const today = useToday();
+  const localTime = useLocalTime();
+  const profile = useAppSelector(selectProfile);
   const { showToast } = useToast();
   const deleteWithUndo = useDeleteWithUndo();
   const savedTask = useAppSelector((state) => selectRecord(state, 'tasks', params?.taskId));
@@ -46,6 +51,15 @@ export function useTaskEditor(): TaskEditor {
   const { isDirty, dirtyFields } = useFormState({ control: form.control });
   const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
 
+  function formatSavedMessage({ day, deepWork }: TaskFields): string {
+    if (day !== today)
+      return translate('planner.editor.savedOnDay', { day: formatDay(day, 'long') });
+    const isHiddenByFocusFilter = !deepWork && isWithinFocusHours(localTime, profile);
+    return translate(
+      isHiddenByFocusFilter ? 'planner.editor.savedAfterFocusHours' : 'planner.editor.savedToday',
+    );
+  }
+
   function saveTask(fields: TaskFields): void {
     if (savedTask) {
       // An unedited field may have been changed by another device since the editor opened.
@@ -56,11 +70,7 @@ export function useTaskEditor(): TaskEditor {
     } else {
       dispatch(createTask(fields));
     }
-    if (fields.day !== savedTask?.day) {
-      const messageKey =
-        fields.day === today ? 'planner.editor.savedToday' : 'planner.editor.savedOnDay';
-      showToast({ message: translate(messageKey, { day: formatDay(fields.day, 'long') }) });
-    }
+    if (fields.day !== savedTask?.day) showToast({ message: formatSavedMessage(fields) });
   }
 
   function deleteSavedTask(): void {

@@ -13,7 +13,7 @@ export const planner = {
   overload: {
     weekTitle: 'Overloaded week',
     weekMessage: '%{dayCount} days are above 90% of your capacity.',
-    dayMessage: 'This takes %{weekday} to %{planned} of %{capacity}.',
+    dayMessage: 'This takes %{weekday} to %{planned}.',
     chooseLightestDay: 'Lightest day: %{day} (%{free} free)',
   },
   capacity: {
@@ -38,7 +38,7 @@ export const planner = {
     overflow: 'Does not fit your focus hours',
     split: 'Split: %{times}',
     emptyTitle: 'Nothing planned',
-    emptyMessage: 'Add what needs doing, or keep the day free.',
+    emptyMessage: 'Add a task, or keep the day free.',
     emptyAction: 'Add a task',
   },
   focusFilter: {
@@ -84,6 +84,7 @@ export const planner = {
     delete: 'Delete task',
     deleted: 'Task deleted',
     savedToday: 'Saved for today',
+    savedAfterFocusHours: 'Saved for after your focus hours',
     savedOnDay: 'Saved for %{day}',
   },
   duration: {

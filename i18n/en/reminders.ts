@@ -15,7 +15,7 @@ export const reminders = {
     review: { message: 'Reminder: your quarterly review is due.', action: 'Start the review' },
   },
   offer: {
-    steps: 'Want a reminder on the day of a step and the morning after? It never names the task.',
+    steps: 'Want a reminder on the day of a step and the morning after?',
     checkIns: 'Want a reminder for the morning and evening check-ins?',
     diary: 'Want an evening reminder for the diary?',
     review: 'Want a reminder when your quarterly review is due?',

@@ -63,9 +63,10 @@ export function requestNotificationPermission(): AppThunk<Promise<PermissionStat
 export function enableReminders(
   kinds: readonly ReminderKind[],
 ): AppThunk<Promise<PermissionState>> {
-  return (dispatch) => {
+  return async (dispatch) => {
+    const permission = await dispatch(requestNotificationPermission());
     dispatch(remindersToggled({ kinds, isEnabled: true }));
-    return dispatch(requestNotificationPermission());
+    return permission;
   };
 }
 

@@ -59,6 +59,18 @@ describe('the agenda', () => {
 
     expect(screen.getByRole('button', { name: `Edit ${task.title}` })).toBeOnTheScreen();
   });
+
+  it('does not count a carried-over task on its old day as well', async () => {
+    const tasks = ['2027-03-08', '2027-03-10'].map((day) =>
+      buildTask({ id: day, day, minutes: 450 }),
+    );
+    await renderApp({ records: { tasks } });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Carry over' }));
+
+    expect(await screen.findByText('Nearly full')).toBeOnTheScreen();
+    expect(screen.queryByText('Overloaded week')).toBeNull();
+  });
 });
 
 describe('the focus filter', () => {
