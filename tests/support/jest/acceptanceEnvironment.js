@@ -6,6 +6,6 @@ module.exports = class AcceptanceEnvironment extends TestEnvironment {
 
   handleTestEvent(event) {
     // jest-expo's setup files replace `fetch` with a native module stub.
-    if (event.name === 'run_start') this.global.fetch = fetch;
+    if (event.name === 'setup') this.global.fetch = fetch;
   }
 };
