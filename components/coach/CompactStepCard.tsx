@@ -6,6 +6,7 @@ import { ActiveStepFrame } from '@/components/coach/ActiveStepFrame';
 import { AddToPlannerButton } from '@/components/coach/AddToPlannerButton';
 import { FollowUpAnswers } from '@/components/coach/FollowUpAnswers';
 import { HStack } from '@/components/HStack';
+import { VStack } from '@/components/VStack';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { formatDuration } from '@/i18n/format';
@@ -33,8 +34,10 @@ export function CompactStepCard({ step }: { step: ActiveStep }): ReactElement {
               provenance: translate(`coach.provenance.${step.provenance}`),
             })}
           </AppText>
-          <HStack wrap>
-            <AddToPlannerButton step={step} size="compact" />
+          <HStack>
+            <VStack flex>
+              <AddToPlannerButton step={step} size="compact" />
+            </VStack>
             <Button
               variant="ghost"
               size="compact"

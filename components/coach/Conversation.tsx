@@ -12,16 +12,24 @@ import { translate } from '@/i18n/translate';
 import { selectConversation } from '@/store/coach/coachSelectors';
 import { spacing } from '@/theme/spacing';
 
-/** `children` follow the newest item. */
-export function Conversation({ children }: { children?: ReactNode }): ReactElement {
+interface ConversationProps {
+  /** Precedes today's items, so that it scrolls away as the user chats. */
+  dayHeader?: ReactNode;
+  /** Follow the newest item. */
+  children?: ReactNode;
+}
+
+export function Conversation({ dayHeader, children }: ConversationProps): ReactElement {
   const today = useToday();
   const items = useAppSelector((state) => selectConversation(state, today));
+  const firstItemOfToday = items.findLast((item) => item.day === today);
   const listRef = useRef<FlatList<ConversationItem>>(null);
 
   const newestRecord = items[0]?.record;
-  const [initialRecordId] = useState(newestRecord?.id);
-  const isNewReply = newestRecord?.id !== initialRecordId && newestRecord?.provenance !== 'user';
-  useAnnouncement(isNewReply ? newestRecord?.text : null);
+  const [initialCreatedAt] = useState(newestRecord?.createdAt ?? '');
+  const isNewReply =
+    newestRecord && newestRecord.provenance !== 'user' && newestRecord.createdAt > initialCreatedAt;
+  useAnnouncement(isNewReply ? newestRecord.text : null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -34,8 +42,18 @@ export function Conversation({ children }: { children?: ReactNode }): ReactEleme
       inverted
       aria-label={translate('coach.conversationLabel')}
       data={items}
-      renderItem={({ item }) => <ConversationRow item={item} />}
-      ListHeaderComponent={<VStack>{children}</VStack>}
+      renderItem={({ item }) => (
+        <VStack>
+          {item === firstItemOfToday && dayHeader}
+          <ConversationRow item={item} />
+        </VStack>
+      )}
+      ListHeaderComponent={
+        <VStack>
+          {!firstItemOfToday && dayHeader}
+          {children}
+        </VStack>
+      }
       ListFooterComponent={
         items.length > 0 ? null : (
           <EmptyState

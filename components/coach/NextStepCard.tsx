@@ -33,9 +33,10 @@ export function NextStepCard({ milestone }: { milestone: Milestone }): ReactElem
   return (
     <Card variant="featured" gap="xs" leadIn={translate('coach.next.doneLeadIn')}>
       <AppText variant="bodyStrong">{translate('coach.next.doneMessage')}</AppText>
-      <HStack wrap>
-        <RequestStepButton label={label} />
+      <HStack>
+        <RequestStepButton flex label={label} />
         <Button
+          flex
           variant="secondary"
           size="compact"
           label={translate('coach.next.logWin')}

@@ -1,16 +1,27 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { useToday } from '@/context/ClockContext';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
+import { selectConversation } from '@/store/coach/coachSelectors';
 import { spacing } from '@/theme/spacing';
 
 const OPENER_TOPICS = ['week', 'skills', 'sponsors', 'step', 'wellbeing'] as const;
+/** A shorter window cannot show a whole step card above the openers. */
+const MIN_WINDOW_HEIGHT_WITH_STEP = 720;
 
 /** Suggested messages. The on-device coach can answer each of them too. */
-export function Openers({ onSelect }: { onSelect: (text: string) => void }): ReactElement {
+export function Openers({ onSelect }: { onSelect: (text: string) => void }): ReactElement | null {
+  const today = useToday();
+  const { height } = useWindowDimensions();
+  const isStepNewest = useAppSelector(
+    (state) => selectConversation(state, today)[0]?.type === 'activeStep',
+  );
   const texts = OPENER_TOPICS.map((topic) => translate(`coach.openers.${topic}`));
 
+  if (isStepNewest && height < MIN_WINDOW_HEIGHT_WITH_STEP) return null;
   return (
     <ScrollView
       horizontal

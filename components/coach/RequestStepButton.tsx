@@ -8,10 +8,15 @@ import { requestNextStep } from '@/store/coach/stepThunks';
 
 interface RequestStepButtonProps {
   label: string;
+  flex?: boolean;
   onRequested?: () => void;
 }
 
-export function RequestStepButton({ label, onRequested }: RequestStepButtonProps): ReactElement {
+export function RequestStepButton({
+  label,
+  flex,
+  onRequested,
+}: RequestStepButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const { runAfterDecision, sheetProps } = useAiConsentPrompt();
 
@@ -22,7 +27,12 @@ export function RequestStepButton({ label, onRequested }: RequestStepButtonProps
 
   return (
     <>
-      <Button size="compact" label={label} onPress={() => runAfterDecision(submitRequest)} />
+      <Button
+        size="compact"
+        flex={flex}
+        label={label}
+        onPress={() => runAfterDecision(submitRequest)}
+      />
       <AiConsentSheet {...sheetProps} />
     </>
   );

@@ -2,6 +2,7 @@ export const coach = {
   title: 'Coach',
   provenance: { ai: 'AI coach', catalog: 'Built-in suggestion', user: 'Written by you' },
   mode: {
+    undecided: 'Fitted to your plan and your week',
     granted: 'AI coach. It can make mistakes.',
     declined: 'Built-in suggestions, without AI',
   },
