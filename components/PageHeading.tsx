@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { VStack } from '@/components/VStack';
+import { spacing } from '@/theme/spacing';
 
 /** The large heading of a screen that asks for one thing. */
 export function PageHeading({
@@ -12,7 +14,7 @@ export function PageHeading({
   description: string;
 }): ReactElement {
   return (
-    <VStack gap="xs">
+    <VStack gap="xs" style={styles.heading}>
       <AppText role="heading" variant="hero">
         {title}
       </AppText>
@@ -20,3 +22,7 @@ export function PageHeading({
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: spacing.xs },
+});

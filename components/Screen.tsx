@@ -32,7 +32,6 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Pass false for an unpadded body whose child scrolls itself. */
   isScrollable?: boolean;
-  sideMargin?: 'md' | 'lg';
   /** A new value remounts the scrolling body at its top. */
   scrollKey?: string;
   children?: ReactNode;
@@ -61,7 +60,7 @@ export function Screen({
       style={[styles.page, { paddingBottom: bottomInset }]}
     >
       <DemoBanner />
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} sideMargin={sideMargin} />
       {header ? <View style={[styles.header, sidePadding]}>{header}</View> : null}
       {isScrollable ? (
         <>

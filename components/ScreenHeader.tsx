@@ -17,6 +17,7 @@ export interface ScreenHeaderProps {
   /** Defaults to the navigator's `goBack`. */
   onLeadingPress?: () => void;
   actions?: ReactNode;
+  sideMargin?: 'md' | 'lg';
 }
 
 export function ScreenHeader({
@@ -25,6 +26,7 @@ export function ScreenHeader({
   leading,
   onLeadingPress,
   actions,
+  sideMargin = 'md',
 }: ScreenHeaderProps): ReactElement | null {
   // Undefined outside a navigator, where `useNavigation` would throw.
   const navigation = use(NavigationContext);
@@ -33,7 +35,7 @@ export function ScreenHeader({
     return null;
   }
   return (
-    <HStack gap="sm" style={styles.header}>
+    <HStack gap="sm" style={[styles.header, { paddingHorizontal: spacing[sideMargin] }]}>
       {leading && (
         <IconButton
           icon={leading === 'back' ? 'chevron-back' : 'close'}
@@ -62,7 +64,6 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget + 2 * spacing.xs,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
 });

@@ -56,12 +56,12 @@ export function SheetModal({
 
   return (
     <Actionsheet isOpen useRNModal onClose={onClose}>
-      <ActionsheetBackdrop />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
+        <ActionsheetBackdrop />
         <View style={styles.container}>
           <ActionsheetContent
             {...animationProps}

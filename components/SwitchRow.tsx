@@ -5,8 +5,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { RowContent, type RowContentProps } from '@/components/RowContent';
 import { colors } from '@/theme/colors';
 
-const TRACK_COLORS = { false: colors.disabled, true: colors.accent };
-
 interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'isDanger'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -26,12 +24,7 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): 
     >
       <RowContent {...contentProps}>
         <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={TRACK_COLORS}
-            thumbColor={isOn ? colors.onAccent : colors.textPrimary}
-            ios_backgroundColor={colors.disabled}
-          />
+          <Switch value={isOn} thumbColor={isOn ? colors.accent : colors.textSecondary} />
         </View>
       </RowContent>
     </Pressable>

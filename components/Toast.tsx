@@ -25,7 +25,11 @@ export function Toast({ message, actionLabel, onAction }: ToastProps): ReactElem
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[
+        styles.toast,
+        actionLabel === undefined && styles.nonInteractive,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
     >
       <AppText role="status" variant="label" flex style={styles.message}>
         {message}
@@ -47,9 +51,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderRadius: radii.dialog,
-    borderColor: colors.disabled,
+    borderColor: colors.textMuted,
     backgroundColor: colors.raised,
     boxShadow: `0 6px 20px ${colors.backdrop}`,
   },
+  nonInteractive: { pointerEvents: 'none' },
   message: { paddingVertical: spacing.sm },
 });

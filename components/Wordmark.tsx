@@ -9,9 +9,7 @@ export function Wordmark({ isLarge = false }: { isLarge?: boolean }): ReactEleme
   return (
     <HStack gap={isLarge ? 'sm' : 'xs'}>
       <BrandMark size={isLarge ? 40 : 22} />
-      <AppText variant={isLarge ? 'display' : 'cardTitle'} color="accent">
-        {translate('common.appName')}
-      </AppText>
+      <AppText variant={isLarge ? 'display' : 'cardTitle'}>{translate('common.appName')}</AppText>
     </HStack>
   );
 }

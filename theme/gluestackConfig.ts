@@ -34,6 +34,13 @@ const components = createComponents({
     ':invalid': { borderColor: colors.danger, ':focus': { borderColor: colors.danger } },
     ':disabled': { opacity: opacities.disabled },
   }),
+  Switch: createStyle({
+    defaultProps: {
+      trackColor: { false: colors.disabled, true: colors.accentBorder },
+      activeThumbColor: colors.accent,
+      ios_backgroundColor: colors.disabled,
+    },
+  }),
   ActionsheetBackdrop: backdropTheme,
   ActionsheetContent: createStyle({
     borderTopLeftRadius: radii.sheet,

@@ -17,7 +17,7 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen
-      scrollKey={step}
+      scrollKey={onboarding.scrollKey}
       header={
         <OnboardingHeader stepNumber={stepNumber} stepCount={stepCount} onBack={goToPreviousStep} />
       }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
 import { HStack } from '@/components/HStack';
 import { TimeField } from '@/components/TimeField';
@@ -9,6 +10,12 @@ import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
 import { formatDuration } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
+
+const PRESETS = [
+  { name: 'morning', startTime: '09:00', endTime: '11:00' },
+  { name: 'afternoon', startTime: '14:00', endTime: '16:00' },
+  { name: 'evening', startTime: '19:00', endTime: '21:00' },
+] as const;
 
 function describeWindow(startTime: string, endTime: string): string {
   const minutes = parseTimeOfDay(endTime) - parseTimeOfDay(startTime);
@@ -23,29 +30,42 @@ export function FocusHoursField({ form }: { form: ProfileForm }): ReactElement {
   const start = useProfileField(form, 'focusStart');
   const end = useProfileField(form, 'focusEnd');
 
-  function changeStart(time: string): void {
-    start.setValue(time);
-    form.clearErrors('focusEnd');
+  function setWindow(startTime: string, endTime: string): void {
+    start.setValue(startTime);
+    end.setValue(endTime);
   }
 
   return (
-    <Field hint={describeWindow(start.value, end.value)} error={end.error}>
-      <HStack gap="sm" align="flex-start">
-        <VStack flex>
-          <TimeField
-            label={translate('onboarding.focusHours.start')}
-            value={start.value}
-            onChange={changeStart}
+    <VStack gap="md">
+      <HStack role="radiogroup" aria-label={translate('onboarding.focusHours.presetsLabel')} wrap>
+        {PRESETS.map(({ name, startTime, endTime }) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={translate(`onboarding.focusHours.presets.${name}`)}
+            isSelected={startTime === start.value && endTime === end.value}
+            onPress={() => setWindow(startTime, endTime)}
           />
-        </VStack>
-        <VStack flex>
-          <TimeField
-            label={translate('onboarding.focusHours.end')}
-            value={end.value}
-            onChange={end.setValue}
-          />
-        </VStack>
+        ))}
       </HStack>
-    </Field>
+      <Field hint={describeWindow(start.value, end.value)} error={end.error}>
+        <HStack gap="sm" align="flex-start">
+          <VStack flex>
+            <TimeField
+              label={translate('onboarding.focusHours.start')}
+              value={start.value}
+              onChange={(time) => setWindow(time, end.value)}
+            />
+          </VStack>
+          <VStack flex>
+            <TimeField
+              label={translate('onboarding.focusHours.end')}
+              value={end.value}
+              onChange={end.setValue}
+            />
+          </VStack>
+        </HStack>
+      </Field>
+    </VStack>
   );
 }

@@ -30,11 +30,15 @@ const FIELD_NAMES_BY_STEP: Record<OnboardingStep, (keyof ProfileFormValues)[]> =
   calendar: [],
 };
 
+const TEXT_FIELD_NAMES = ['typedArea', 'pqeYears'] as const;
+
 export interface Onboarding {
   form: ProfileForm;
   step: OnboardingStep;
   stepNumber: number;
   stepCount: number;
+  /** Changes when the screen should scroll to its top, where a missing choice is reported. */
+  scrollKey: string;
   hasWellbeingConsent: boolean;
   setHasWellbeingConsent: (hasConsent: boolean) => void;
   isSubmitting: boolean;
@@ -48,6 +52,7 @@ export function useOnboarding(): Onboarding {
   const profession = useWatch({ control: form.control, name: 'profession' });
   const { isSubmitting } = useFormState({ control: form.control });
   const [stepIndex, setStepIndex] = useState(0);
+  const [scrollResetCount, setScrollResetCount] = useState(0);
   const [hasWellbeingConsent, setHasWellbeingConsent] = useState(false);
 
   const steps = listOnboardingSteps(profession);
@@ -61,6 +66,8 @@ export function useOnboarding(): Onboarding {
       await submitAnswers();
     } else if (await form.trigger(FIELD_NAMES_BY_STEP[step])) {
       setStepIndex(stepIndex + 1);
+    } else if (!TEXT_FIELD_NAMES.some((name) => form.getFieldState(name).invalid)) {
+      setScrollResetCount(scrollResetCount + 1);
     }
   }
 
@@ -75,6 +82,7 @@ export function useOnboarding(): Onboarding {
     step,
     stepNumber: stepIndex + 1,
     stepCount: steps.length,
+    scrollKey: `${step}-${scrollResetCount}`,
     hasWellbeingConsent,
     setHasWellbeingConsent,
     isSubmitting,

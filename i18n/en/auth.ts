@@ -12,7 +12,7 @@ export const auth = {
   demo: {
     action: 'Enter the demo',
     title: 'Whose week would you like to see?',
-    description: 'Explore a sample account. You need not sign up, and nothing is saved.',
+    description: 'Explore a sample account without signing up. Nothing you change is saved.',
   },
   signIn: {
     action: 'Sign in',

@@ -5,7 +5,7 @@ export const billing = {
   lapsedMessage:
     'The coach, diary analysis and new steps are locked. Your plan, planner and history are still yours.',
   benefits: {
-    coach: 'One concrete step at a time, fitted to your week',
+    coach: 'One step at a time, fitted to your week',
     plan: 'Milestones, skill gaps and pay for your level',
     burnout: 'A burnout score and a five-minute voice diary',
   },
@@ -18,7 +18,7 @@ export const billing = {
   offerLabel: '%{term}, %{price} %{period}',
   subscribe: 'Subscribe',
   renewal:
-    '%{price} %{period}, renewing automatically. Cancel in your App Store or Google Play account at least 24 hours before the term ends. Steadway needs a subscription.',
+    '%{price} %{period}, renewing automatically. Cancel in your App Store or Google Play account at least 24 hours before the term ends. A subscription is required to use Steadway.',
   restore: 'Restore purchases',
   seePlans: 'See subscription options',
   loadingOffers: 'Loading prices',

@@ -36,7 +36,7 @@ export const onboarding = {
     description: 'The same title means a different grade from one firm to the next.',
     mbb: { title: 'Strategy firm', description: 'McKinsey, BCG, Bain or similar' },
     big4: { title: 'Big Four', description: 'Deloitte, EY, KPMG or PwC' },
-    other: { title: 'Another firm', description: 'Boutique, technology or in-house' },
+    other: { title: 'Another firm', description: 'Boutique, tech or in-house' },
   },
   currentLevel: {
     title: 'Where are you now?',
@@ -44,7 +44,7 @@ export const onboarding = {
   },
   targetLevel: {
     title: 'Where are you heading?',
-    description: 'Your plan covers every level on the way to this target.',
+    description: 'You can change your target later.',
   },
   country: {
     title: 'Where do you work?',
@@ -54,6 +54,8 @@ export const onboarding = {
     title: 'When do you think best?',
     description:
       'Demanding work goes into these focus hours, and the planner hides other tasks while they last.',
+    presetsLabel: 'Common choices',
+    presets: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
     start: 'Focus starts',
     end: 'Focus ends',
     summary: '%{duration} of focus a day.',

@@ -1,9 +1,17 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import DateTimePicker, {
+  type AndroidNativeProps,
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { PickerMode, PickerProps, PickerService } from '@/services/pickers/pickerService';
 import { colors } from '@/theme/colors';
+
+type NativeOptions = Pick<
+  AndroidNativeProps,
+  'mode' | 'timeZoneName' | 'value' | 'minimumDate' | 'maximumDate' | 'onValueChange' | 'onDismiss'
+>;
 
 // The picker runs in UTC, so that neither the device's time zone nor the one that Hermes cached
 // at launch can shift the chosen day or time.
@@ -16,32 +24,53 @@ function formatValue(mode: PickerMode, date: Date): string {
   return mode === 'date' ? timestamp.slice(0, 10) : timestamp.slice(11, 16);
 }
 
-function NativePicker({
+function buildNativeOptions({
   mode,
   value,
   minDay,
   maxDay,
   onChange,
   onDismiss,
-}: PickerProps): ReactElement {
-  const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
+}: PickerProps): NativeOptions {
+  return {
+    mode,
+    timeZoneName: 'UTC',
+    value: parseValue(mode, value),
+    minimumDate: minDay === undefined ? undefined : parseValue('date', minDay),
+    maximumDate: maxDay === undefined ? undefined : parseValue('date', maxDay),
+    onValueChange: (_event, date) => onChange(formatValue(mode, date)),
+    onDismiss,
+  };
+}
 
+function IosPicker(props: PickerProps): ReactElement {
   return (
     <DateTimePicker
-      mode={mode}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
-      timeZoneName="UTC"
-      value={parseValue(mode, value)}
-      minimumDate={minDay === undefined ? undefined : parseValue('date', minDay)}
-      maximumDate={maxDay === undefined ? undefined : parseValue('date', maxDay)}
+      {...buildNativeOptions(props)}
+      display={props.mode === 'date' ? 'inline' : 'spinner'}
       themeVariant="dark"
       accentColor={colors.accent}
-      onValueChange={(_event, date) => onChange(formatValue(mode, date))}
-      onDismiss={onDismiss}
     />
   );
 }
 
+// The library's own component reopens the dialog at `value` whenever a callback prop changes.
+function AndroidPicker(props: PickerProps): null {
+  const { mode } = props;
+  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(buildNativeOptions(props)));
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      void DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
+
 export function createNativePickerService(): PickerService {
-  return { presentation: Platform.OS === 'android' ? 'dialog' : 'inline', Picker: NativePicker };
+  return Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: AndroidPicker }
+    : { presentation: 'inline', Picker: IosPicker };
 }

@@ -1,19 +1,27 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { createNativePickerService } from '@/services/pickers/nativePickerService';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// Receives the props of the iOS component, or the options of the Android dialog.
+const mockShowPicker = jest.fn();
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: (props: unknown) => mockShowPicker(props),
+  DateTimePickerAndroid: {
+    open: (options: unknown) => mockShowPicker(options),
+    dismiss: jest.fn(),
+  },
+}));
 
 const { Picker } = createNativePickerService();
 
 it('opens at the given day in UTC', () => {
   render(<Picker mode="date" value="2027-03-11" onChange={jest.fn()} onDismiss={jest.fn()} />);
 
-  expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject({
-    timeZoneName: 'UTC',
-    value: new Date('2027-03-11T12:00:00Z'),
-  });
+  expect(mockShowPicker).toHaveBeenLastCalledWith(
+    expect.objectContaining({ timeZoneName: 'UTC', value: new Date('2027-03-11T12:00:00Z') }),
+  );
 });
 
 it.each([
@@ -22,13 +30,9 @@ it.each([
 ] as const)('reports the chosen $mode as a UTC string', ({ mode, value, expectedValue }) => {
   const onChange = jest.fn();
   render(<Picker mode={mode} value={value} onChange={onChange} onDismiss={jest.fn()} />);
+  const [{ onValueChange }] = mockShowPicker.mock.lastCall;
 
-  fireEvent(
-    screen.UNSAFE_getByType(DateTimePicker),
-    'valueChange',
-    {},
-    new Date('2027-03-11T23:30:00Z'),
-  );
+  onValueChange({}, new Date('2027-03-11T23:30:00Z'));
 
   expect(onChange).toHaveBeenCalledWith(expectedValue);
 });
