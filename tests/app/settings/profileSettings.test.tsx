@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectProfile } from '@/store/profile/profileSelectors';
 import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
