@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Checkbox } from '@/components/Checkbox';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
 import { selectHasWellbeingConsent } from '@/store/profile/profileSelectors';
@@ -18,7 +18,7 @@ interface WellbeingConsentGateProps {
 
 export function WellbeingConsentGate({ title, children }: WellbeingConsentGateProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const [isAgreed, setIsAgreed] = useState(false);
   const hasConsent = useAppSelector(selectHasWellbeingConsent);
   if (hasConsent) return children;
 
@@ -28,11 +28,16 @@ export function WellbeingConsentGate({ title, children }: WellbeingConsentGatePr
       title={title}
       footer={
         <>
-          <Button
+          <Checkbox
             label={translate('onboarding.wellbeing.consent')}
+            isChecked={isAgreed}
+            onChange={setIsAgreed}
+          />
+          <Button
+            label={translate('common.continue')}
+            isDisabled={!isAgreed}
             onPress={() => dispatch(setWellbeingConsent(true))}
           />
-          <Button variant="ghost" label={translate('common.notNow')} onPress={navigation.goBack} />
         </>
       }
     >

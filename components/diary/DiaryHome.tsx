@@ -10,7 +10,7 @@ import { listContentStyle } from '@/components/Screen';
 import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectLastWeekScores } from '@/store/burnout/burnoutSelectors';
+import { selectActiveWarnings, selectLastWeekScores } from '@/store/burnout/burnoutSelectors';
 
 import { PendingDiaryCard } from './PendingDiaryCard';
 import { RecentEntries } from './RecentEntries';
@@ -23,6 +23,7 @@ export function DiaryHome({ header }: { header: ReactNode }): ReactElement {
   // Until today has a score, the gauge shows the latest one of the last week, with its date.
   const scoreDay =
     useAppSelector((state) => selectLastWeekScores(state, today).at(-1)?.date) ?? today;
+  const warnings = useAppSelector((state) => selectActiveWarnings(state, today));
 
   return (
     <ScrollView
@@ -37,7 +38,7 @@ export function DiaryHome({ header }: { header: ReactNode }): ReactElement {
       <TodayDiaryCard />
       <CheckInPrompt />
       <BurnoutWarnings />
-      <HighScoreNotice day={scoreDay} />
+      {!warnings.includes('sustained_high') && <HighScoreNotice day={scoreDay} />}
       <RecentEntries />
     </ScrollView>
   );

@@ -58,7 +58,7 @@ export const diary = {
   },
 
   analysis: {
-    waitHint: 'You do not need to wait here. The result will be on Home.',
+    waitHint: 'Once analysed, it will wait for you on Home.',
     fillInMyself: 'Fill it in myself',
     request: 'Ask the AI coach instead',
     demo: 'Outside the demo, the AI coach fills this in from what you said.',

@@ -4,6 +4,7 @@ import type { SkillGap } from '@/domain/career/schemas';
 import { buildWinFields } from '@/domain/diary/diaryWins';
 import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
 import type { AiRequestHandler } from '@/store/ai/aiRequestHandler';
+import { selectAiConsent } from '@/store/ai/aiSelectors';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 import { selectHasWellbeingConsent } from '@/store/profile/profileSelectors';
 import { saveRecord } from '@/store/records/recordActions';
@@ -11,9 +12,10 @@ import { selectRecord } from '@/store/records/recordSelectors';
 import type { AppThunk } from '@/store/types';
 
 export const diaryAnalysisHandler: AiRequestHandler<'analyseDiary'> = {
-  // Withdrawing the wellbeing consent drops the request, because its reply is new health data.
+  // Refusing either consent drops the request, and the entry is then filled in by hand.
   isAwaitingReply: (state, entryId) =>
     selectHasWellbeingConsent(state) &&
+    selectAiConsent(state) !== 'declined' &&
     selectRecord(state, 'diaryEntries', entryId)?.status === 'pending',
 
   buildRequest(state, entryId) {

@@ -5,13 +5,10 @@ import { selectRecords } from '@/store/records/recordSelectors';
 import { buildCheckIn } from '@/tests/support/builders/burnout';
 import { buildLawyerProfile } from '@/tests/support/builders/profile';
 import { setBurnoutSliders } from '@/tests/support/burnoutSliders';
+import { pressControl } from '@/tests/support/onboardingActions';
 import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
 
 const INPUTS_SCORING_82 = { energy: 2, sleepHours: 5, workload: 9, detachment: 2 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('Scenario 8: dates a check-in at 07:00 in Singapore 3 June on the gauge, the chart and the record', async () => {
   const profiles = [buildLawyerProfile({ mode: 'diary' })];
@@ -21,10 +18,10 @@ it('Scenario 8: dates a check-in at 07:00 in Singapore 3 June on the gauge, the 
     records: { profiles },
   });
 
-  await pressButton('Morning check-in');
-  await pressButton('Save');
-  await pressButton('Done');
-  await pressButton(/Burnout score 45 .* 3 June/);
+  await pressControl('button', 'Morning check-in');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Done');
+  await pressControl('button', /Burnout score 45 .* 3 June/);
 
   expect(await screen.findByRole('img', { name: /45 on .*3 June/ })).toBeOnTheScreen();
   expect(selectRecords(getStore().getState(), 'checkIns')).toMatchObject([{ date: '2027-06-03' }]);
@@ -35,8 +32,8 @@ it('links to support after a high score', async () => {
   await navigateTo('CheckIn');
   await setBurnoutSliders(INPUTS_SCORING_82);
 
-  await pressButton('Save');
-  await pressButton('Find support');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Find support');
 
   expect(
     await screen.findByRole('button', { name: 'Call Samaritans on 116 123' }),
@@ -49,7 +46,7 @@ it('keeps a note over the length limit, and names the limit', async () => {
   await navigateTo('CheckIn');
 
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), note);
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText(/2,000 characters/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue(note)).toBeOnTheScreen();
@@ -61,7 +58,7 @@ it('loads the other slot’s saved values when the slot is switched', async () =
   });
   await navigateTo('CheckIn', { slot: 'evening' });
 
-  await pressButton(/Switch to the morning/);
+  await pressControl('button', /Switch to the morning/);
 
   expect(await screen.findByDisplayValue('Early train')).toBeOnTheScreen();
 });
@@ -71,8 +68,8 @@ it('saves the values that were set before the slot was switched', async () => {
   await navigateTo('CheckIn', { slot: 'morning' });
   await setBurnoutSliders(INPUTS_SCORING_82);
 
-  await pressButton(/Switch to the evening/);
-  await pressButton('Save');
+  await pressControl('button', /Switch to the evening/);
+  await pressControl('button', 'Save');
   await screen.findByText('High');
 
   expect(selectRecords(getStore().getState(), 'checkIns')).toMatchObject([
@@ -90,7 +87,8 @@ it.each([
     await navigateTo(routeName);
     expect(screen.queryByRole('button', { name: actionName })).toBeNull();
 
-    await pressButton(/^I agree/);
+    fireEvent.press(screen.getByRole('checkbox', { name: /^I agree/ }));
+    await pressControl('button', 'Continue');
 
     expect(await screen.findByRole('button', { name: actionName })).toBeOnTheScreen();
   },

@@ -4,19 +4,16 @@ import type { DiaryEntry } from '@/domain/diary/schemas';
 import { buildDiaryEntry } from '@/tests/support/builders/diary';
 import { buildLawyerProfile } from '@/tests/support/builders/profile';
 import { setBurnoutSliders } from '@/tests/support/burnoutSliders';
+import { pressControl } from '@/tests/support/onboardingActions';
 import { navigateTo, renderApp } from '@/tests/support/renderApp';
 
 const INPUTS_SCORING_82 = { energy: 2, sleepHours: 5, workload: 9, detachment: 2 };
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitTypedDiary() {
   await navigateTo('Diary');
-  await pressButton('Type instead');
+  await pressControl('button', 'Type instead');
   fireEvent.changeText(screen.getByLabelText('Your day'), 'A long day.');
-  await pressButton('Submit');
+  await pressControl('button', 'Submit');
 }
 
 async function renderDiaryHome(entry: DiaryEntry) {
@@ -32,7 +29,7 @@ it('shows the score, the wins and the progress after the analysis is confirmed',
   });
   await submitTypedDiary();
 
-  await pressButton('Confirm');
+  await pressControl('button', 'Confirm');
 
   expect(await screen.findByText('82')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Closed the deal' })).toBeOnTheScreen();
@@ -44,9 +41,9 @@ it('lets a lapsed user set the inputs and a win by hand', async () => {
   await submitTypedDiary();
 
   await setBurnoutSliders(INPUTS_SCORING_82);
-  await pressButton('Add a win');
+  await pressControl('button', 'Add a win');
   fireEvent.changeText(screen.getByLabelText('Win 1'), 'Closed the deal');
-  await pressButton('Confirm');
+  await pressControl('button', 'Confirm');
 
   expect(await screen.findByText('82')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Closed the deal' })).toBeOnTheScreen();
@@ -57,7 +54,7 @@ it('offers the sliders to a user who does not want to wait for the analysis', as
   services.ai.deferReplies();
   await submitTypedDiary();
 
-  await pressButton('Fill it in myself');
+  await pressControl('button', 'Fill it in myself');
 
   expect(screen.getByLabelText('How is your energy?')).toBeOnTheScreen();
 });
@@ -68,8 +65,8 @@ it('sends nothing when AI processing is declined for the first diary', async () 
   });
   await submitTypedDiary();
 
-  await pressButton('Review and choose');
-  await pressButton('Continue without AI');
+  await pressControl('button', 'Review and choose');
+  await pressControl('button', 'Continue without AI');
 
   expect(await screen.findByLabelText('How is your energy?')).toBeOnTheScreen();
   expect(services.ai.calls).toEqual([]);
@@ -99,9 +96,9 @@ it('shows an edited transcript in the entry', async () => {
   await renderDiaryHome(entry);
   await navigateTo('DiaryEntry', { entryId: entry.id });
 
-  await pressButton('Edit entry');
+  await pressControl('button', 'Edit entry');
   fireEvent.changeText(screen.getByLabelText('Your day'), 'Corrected.');
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('Corrected.')).toBeOnTheScreen();
 });
@@ -109,10 +106,10 @@ it('shows an edited transcript in the entry', async () => {
 it('returns a deleted entry to Home on Undo', async () => {
   await renderDiaryHome(buildDiaryEntry({ summary: 'Closed the deal.' }));
   fireEvent.press(await screen.findByText('Closed the deal.'));
-  await pressButton('Delete entry');
+  await pressControl('button', 'Delete entry');
   expect(screen.queryByText('Closed the deal.')).toBeNull();
 
-  await pressButton('Undo');
+  await pressControl('button', 'Undo');
 
   expect(screen.getByText('Closed the deal.')).toBeOnTheScreen();
 });
