@@ -6,7 +6,7 @@ const PAGE_COLOR = '#080808';
 const ACCENT_COLOR = '#D4FF44';
 
 // iOS registers a font under its PostScript name. Android is given the same name.
-const FONTS = [
+export const FONTS = [
   { fontFamily: 'Manrope-Regular', weight: 400, file: '400Regular/Manrope_400Regular.ttf' },
   { fontFamily: 'Manrope-SemiBold', weight: 600, file: '600SemiBold/Manrope_600SemiBold.ttf' },
   { fontFamily: 'Manrope-ExtraBold', weight: 800, file: '800ExtraBold/Manrope_800ExtraBold.ttf' },
@@ -38,6 +38,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',

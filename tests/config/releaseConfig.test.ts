@@ -121,6 +121,10 @@ describe('both releases', () => {
     ]);
   });
 
+  it('are built with the React Compiler', () => {
+    expect(config.experiments?.reactCompiler).toBe(true);
+  });
+
   it('refer only to images and fonts that exist', () => {
     const assetPaths = JSON.stringify(config).match(/[^"]+\/[^"]+\.(png|ttf)(?=")/g) ?? [];
 

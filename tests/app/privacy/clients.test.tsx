@@ -9,7 +9,7 @@ const client = buildClient({ name: 'Northwind' });
 async function openEditor(buttonName: string | RegExp) {
   await renderApp({ records: { clients: [client] } });
   await navigateTo('Clients');
-  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: buttonName })));
 }
 
 function submitName(name: string) {

@@ -6,7 +6,7 @@ import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
 async function openSetting(rowTitle: string) {
   await renderApp();
   await navigateTo('Settings');
-  fireEvent.press(screen.getByRole('button', { name: rowTitle }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: rowTitle })));
 }
 
 function submitCapacity(text: string) {

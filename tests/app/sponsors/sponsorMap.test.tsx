@@ -15,7 +15,7 @@ async function renderOverdueSponsor() {
 it('creates one person after a double tap on Save', async () => {
   await renderApp();
   await navigateTo('Sponsors');
-  fireEvent.press(screen.getByRole('button', { name: 'Add a person' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add a person' })));
 
   fireEvent.changeText(screen.getByLabelText('Full name'), 'Priya Raman');
   fireEvent.press(screen.getByRole('radio', { name: 'Decision-maker' }));
