@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ConversationIntro } from '@/components/coach/ConversationIntro';
 import { ConversationRow } from '@/components/coach/ConversationRow';
-import { EmptyState } from '@/components/EmptyState';
 import { VStack } from '@/components/VStack';
 import { useToday } from '@/context/ClockContext';
 import type { ConversationItem } from '@/domain/coach/conversation';
@@ -54,15 +54,7 @@ export function Conversation({ dayHeader, children }: ConversationProps): ReactE
           {children}
         </VStack>
       }
-      ListFooterComponent={
-        items.length > 0 ? null : (
-          <EmptyState
-            icon="compass-outline"
-            title={translate('coach.intro.title')}
-            message={translate('coach.intro.message')}
-          />
-        )
-      }
+      ListFooterComponent={items.length > 0 ? null : <ConversationIntro />}
       ListFooterComponentStyle={styles.intro}
       initialNumToRender={6}
       keyboardShouldPersistTaps="handled"
@@ -77,5 +69,5 @@ export function Conversation({ dayHeader, children }: ConversationProps): ReactE
 const styles = StyleSheet.create({
   list: { marginTop: spacing.xs },
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
-  intro: { flexGrow: 1 },
+  intro: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
 });
