@@ -15,6 +15,8 @@ export interface Token {
   separator: Separator;
 }
 
+type WordKeys = Pick<Token, 'key' | 'digraphKey'>;
+
 // Thai, Lao, Myanmar, Khmer, Hangul, kana and Han attach names to the neighbouring words, so each
 // of their characters is a token.
 const UNSPACED_CHARACTER =
@@ -101,24 +103,30 @@ function classifySeparator(gap: string, previousKey: string, key: string): Separ
   return SOFT_SEPARATOR_PATTERN.test(gap) ? 'soft' : 'hard';
 }
 
+function getWordKeys(word: string): WordKeys {
+  const lowerCaseWord = CONJUNCTION_SYMBOLS.has(word) ? 'and' : word.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowerCaseWord))
+    return { key: lowerCaseWord, digraphKey: lowerCaseWord };
+
+  const key = foldWord(lowerCaseWord);
+  const digraphWord = replaceLetters(lowerCaseWord.normalize('NFC'), DIGRAPHS);
+  return { key, digraphKey: digraphWord === lowerCaseWord ? key : foldWord(digraphWord) };
+}
+
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
+  // Prose repeats most of its words, and folding is the slowest step.
+  const keysByWord = new Map<string, WordKeys>();
   let previousToken: Token | undefined;
 
-  for (const match of text.matchAll(TOKEN_PATTERN)) {
-    const word = CONJUNCTION_SYMBOLS.has(match[0]) ? 'and' : match[0].toLowerCase();
-    const isAscii = !NON_ASCII_PATTERN.test(word);
-    const key = isAscii ? word : foldWord(word);
-    const digraphWord = isAscii ? word : replaceLetters(word.normalize('NFC'), DIGRAPHS);
-    previousToken = {
-      key,
-      digraphKey: digraphWord === word ? key : foldWord(digraphWord),
-      start: match.index,
-      end: match.index + match[0].length,
-      separator: previousToken
-        ? classifySeparator(text.slice(previousToken.end, match.index), previousToken.key, key)
-        : 'hard',
-    };
+  for (const { 0: word, index: start } of text.matchAll(TOKEN_PATTERN)) {
+    const keys = keysByWord.get(word) ?? getWordKeys(word);
+    keysByWord.set(word, keys);
+    const { key, digraphKey } = keys;
+    const separator = previousToken
+      ? classifySeparator(text.slice(previousToken.end, start), previousToken.key, key)
+      : 'hard';
+    previousToken = { key, digraphKey, start, end: start + word.length, separator };
     tokens.push(previousToken);
   }
   return tokens;
