@@ -25,6 +25,9 @@ interface ProfileEditor {
 
 /** Edits the profile with Onboarding's form. `hasOtherChanges` covers fields outside that form. */
 export function useProfileEditor(hasOtherChanges = false): ProfileEditor {
+  // react-hook-form mutates `errors` in place, so a memoised `hasErrors` would be stale.
+  'use no memo';
+
   const dispatch = useAppDispatch();
   const [initialProfile] = useState(useAppSelector(selectProfile));
   const form = useZodForm(profileFormSchema, getProfileFormValues(initialProfile));
