@@ -29,7 +29,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
           tone="warning"
           title={translate('common.renderError.title')}
           message={translate('common.renderError.message')}
-          actionLabel={translate('common.tryAgain')}
+          actionLabel={translate('common.retry')}
           onAction={() => this.setState({ hasError: false })}
         />
       </View>

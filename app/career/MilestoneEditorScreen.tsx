@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { MilestoneFormFields } from '@/components/career/MilestoneFormFields';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { Screen } from '@/components/Screen';
 import { useMilestoneEditor } from '@/hooks/career/useMilestoneEditor';
@@ -20,19 +21,20 @@ export function MilestoneEditorScreen(): ReactElement {
         record ? 'career.milestoneEditor.editTitle' : 'career.milestoneEditor.newTitle',
       )}
       leading="close"
+      actions={
+        record && (
+          <DeleteButton
+            accessibilityLabel={translate('career.milestoneEditor.delete')}
+            onPress={() => deleteAndClose(record)}
+          />
+        )
+      }
       footer={<Button label={translate('common.save')} onPress={submitForm} />}
     >
       <MilestoneFormFields
         control={control}
         canActivate={record === null || record.status === 'open'}
       />
-      {record && (
-        <Button
-          variant="danger"
-          label={translate('career.milestoneEditor.delete')}
-          onPress={() => deleteAndClose(record)}
-        />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

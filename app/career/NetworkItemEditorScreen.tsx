@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
@@ -18,6 +19,14 @@ export function NetworkItemEditorScreen(): ReactElement {
     <Screen
       title={translate(record ? 'career.network.editTitle' : 'career.network.newTitle')}
       leading="close"
+      actions={
+        record && (
+          <DeleteButton
+            accessibilityLabel={translate('career.network.delete')}
+            onPress={() => deleteAndClose(record)}
+          />
+        )
+      }
       footer={<Button label={translate('common.save')} onPress={submitForm} />}
     >
       <FormTextField
@@ -28,13 +37,6 @@ export function NetworkItemEditorScreen(): ReactElement {
         multiline
         autoFocus={record === null}
       />
-      {record && (
-        <Button
-          variant="danger"
-          label={translate('career.network.delete')}
-          onPress={() => deleteAndClose(record)}
-        />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { SkillRubricCard } from '@/components/career/SkillRubricCard';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { RatingInput } from '@/components/RatingInput';
@@ -23,6 +24,14 @@ export function SkillEditorScreen(): ReactElement {
     <Screen
       title={translate(record ? 'career.skillEditor.editTitle' : 'career.skillEditor.newTitle')}
       leading="close"
+      actions={
+        record && (
+          <DeleteButton
+            accessibilityLabel={translate('career.skillEditor.delete')}
+            onPress={() => deleteAndClose(record)}
+          />
+        )
+      }
       footer={<Button label={translate('common.save')} onPress={submitForm} />}
     >
       <FormTextField
@@ -42,13 +51,6 @@ export function SkillEditorScreen(): ReactElement {
         value={required.value}
         onChange={required.onChange}
       />
-      {record && (
-        <Button
-          variant="danger"
-          label={translate('career.skillEditor.delete')}
-          onPress={() => deleteAndClose(record)}
-        />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
@@ -21,7 +22,15 @@ export function HoursTargetEditorScreen(): ReactElement {
     <Screen
       title={translate('hours.editor.title')}
       leading="close"
-      footer={<Button label={translate('hours.editor.save')} onPress={submitTarget} />}
+      actions={
+        hasTarget && (
+          <DeleteButton
+            accessibilityLabel={translate('hours.editor.remove')}
+            onPress={removeTarget}
+          />
+        )
+      }
+      footer={<Button label={translate('common.save')} onPress={submitTarget} />}
     >
       <FormTextField
         control={control}
@@ -58,9 +67,6 @@ export function HoursTargetEditorScreen(): ReactElement {
         hint={translate('hours.editor.leaveHint')}
         keyboardType="decimal-pad"
       />
-      {hasTarget && (
-        <Button label={translate('hours.editor.remove')} variant="danger" onPress={removeTarget} />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

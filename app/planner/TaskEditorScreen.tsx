@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DiscardDialog } from '@/components/DiscardDialog';
-import { IconButton } from '@/components/IconButton';
 import { TaskFormFields } from '@/components/planner/TaskFormFields';
 import { TaskFormWarning } from '@/components/planner/TaskFormWarning';
 import { Screen } from '@/components/Screen';
@@ -25,10 +25,7 @@ export function TaskEditorScreen(): ReactElement {
       leading="close"
       actions={
         savedTask && (
-          <IconButton
-            icon="trash-outline"
-            variant="filled"
-            color="danger"
+          <DeleteButton
             accessibilityLabel={translate('planner.editor.delete')}
             onPress={deleteAndClose}
           />
@@ -37,7 +34,7 @@ export function TaskEditorScreen(): ReactElement {
       footer={
         <>
           {isWarningPinned && warning}
-          <Button label={translate('planner.editor.save')} onPress={submitForm} />
+          <Button label={translate('common.save')} onPress={submitForm} />
         </>
       }
     >

@@ -24,6 +24,15 @@ export function ClientEditorScreen(): ReactElement {
       subtitle={
         client ? translate('privacy.names.sentAs', { codeName: client.codeName }) : undefined
       }
+      actions={
+        client && (
+          <RemoveNameButton
+            label={translate('privacy.clientEditor.remove')}
+            name={client.name}
+            onRemove={() => removeClient(client.id)}
+          />
+        )
+      }
       footer={<Button label={translate('common.save')} onPress={submitForm} />}
     >
       <FormTextField
@@ -38,13 +47,6 @@ export function ClientEditorScreen(): ReactElement {
       <FormProvider {...form}>
         <OtherNamesFields aliasesHint={translate('privacy.clientEditor.aliasesHint')} />
       </FormProvider>
-      {client && (
-        <RemoveNameButton
-          label={translate('privacy.clientEditor.remove')}
-          name={client.name}
-          onRemove={() => removeClient(client.id)}
-        />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DeleteButton } from '@/components/DeleteButton';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { RequestLogCard } from '@/components/privacy/RequestLogCard';
 import { listContentStyle, Screen } from '@/components/Screen';
 import { useSession } from '@/context/SessionContext';
@@ -39,9 +39,7 @@ export function RequestLogScreen(): ReactElement {
       title={translate('privacy.requestLog.title')}
       isScrollable={false}
       actions={
-        <IconButton
-          icon="trash-outline"
-          variant="filled"
+        <DeleteButton
           accessibilityLabel={translate('privacy.requestLog.clear')}
           onPress={() => setIsClearDialogOpen(true)}
         />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { NoPlanState } from '@/components/career/NoPlanState';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -22,13 +22,7 @@ export function PromotionCaseScreen(): ReactElement {
   if (!plan) {
     return (
       <Screen title={translate('promotion.title')} leading="back">
-        <EmptyState
-          icon="document-text-outline"
-          title={translate('promotion.noPlanTitle')}
-          message={translate('promotion.noPlanMessage')}
-          actionLabel={translate('promotion.noPlanAction')}
-          onAction={() => navigation.popTo('Tabs', { screen: 'Career' })}
-        />
+        <NoPlanState message={translate('promotion.noPlanMessage')} />
       </Screen>
     );
   }
@@ -72,7 +66,7 @@ export function PromotionCaseScreen(): ReactElement {
         )}
         <Row
           icon="add"
-          title={translate('promotion.addCriterion')}
+          title={translate('career.skills.add')}
           subtitle={translate('promotion.addCriterionHint')}
           onPress={() => navigation.navigate('SkillEditor')}
         />

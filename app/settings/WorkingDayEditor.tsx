@@ -42,7 +42,7 @@ export function WorkingDayEditor(): ReactElement {
   return (
     <Screen
       leading="back"
-      title={translate('settings.planning.workingDayTitle')}
+      title={translate('settings.planning.workingDay')}
       footer={
         <Button label={translate('common.save')} onPress={capacityForm.handleSubmit(submitForm)} />
       }

@@ -25,6 +25,15 @@ export function SponsorEditorScreen(): ReactElement {
       subtitle={
         sponsor ? translate('privacy.names.sentAs', { codeName: sponsor.codeName }) : undefined
       }
+      actions={
+        sponsor && (
+          <RemoveNameButton
+            label={translate('sponsors.editor.remove')}
+            name={sponsor.name}
+            onRemove={() => removeSponsor(sponsor.id)}
+          />
+        )
+      }
       footer={<Button label={translate('common.save')} onPress={submitForm} />}
     >
       <FormTextField
@@ -40,13 +49,6 @@ export function SponsorEditorScreen(): ReactElement {
         <RelationshipFields />
         <OtherNamesFields aliasesHint={translate('sponsors.editor.aliasesHint')} />
       </FormProvider>
-      {sponsor && (
-        <RemoveNameButton
-          label={translate('sponsors.editor.remove')}
-          name={sponsor.name}
-          onRemove={() => removeSponsor(sponsor.id)}
-        />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
+import { DeleteButton } from '@/components/DeleteButton';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
@@ -19,7 +20,15 @@ export function WinEditorScreen(): ReactElement {
     <Screen
       title={translate(isNew ? 'tools.winEditor.newTitle' : 'tools.winEditor.editTitle')}
       leading="close"
-      footer={<Button label={translate('tools.winEditor.save')} onPress={submitWin} />}
+      actions={
+        !isNew && (
+          <DeleteButton
+            accessibilityLabel={translate('tools.winEditor.delete')}
+            onPress={deleteWin}
+          />
+        )
+      }
+      footer={<Button label={translate('common.save')} onPress={submitWin} />}
     >
       <FormTextField
         control={control}
@@ -64,9 +73,6 @@ export function WinEditorScreen(): ReactElement {
           />
         )}
       />
-      {!isNew && (
-        <Button label={translate('tools.winEditor.delete')} variant="danger" onPress={deleteWin} />
-      )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { NoteList } from '@/components/tools/NoteList';
 import { buildNoteCards } from '@/domain/tools/notes';
@@ -49,14 +49,9 @@ export function WinsScreen(): ReactElement {
       title={translate('tools.wins.title')}
       subtitle={isUntaggedOnly ? translate('tools.wins.untagged') : skillEvidence?.skillGap.skill}
       leading="back"
-      actions={
+      footer={
         wins.length > 0 && (
-          <IconButton
-            icon="add"
-            variant="accent"
-            accessibilityLabel={translate('tools.wins.add')}
-            onPress={openEditor}
-          />
+          <Button icon="add" label={translate('tools.wins.add')} onPress={openEditor} />
         )
       }
       isScrollable={false}

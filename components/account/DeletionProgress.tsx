@@ -21,7 +21,7 @@ export function DeletionProgress(): ReactElement {
           tone="warning"
           title={translate('account.deletion.failedTitle')}
           message={translate('account.deletion.failedMessage')}
-          actionLabel={translate('common.tryAgain')}
+          actionLabel={translate('common.retry')}
           onAction={retryDeletion}
         >
           <Button variant="neutral" label={translate('account.signOut.title')} onPress={signOut} />

@@ -39,7 +39,7 @@ export function NextStepCard({ milestone }: { milestone: Milestone }): ReactElem
           flex
           variant="secondary"
           size="compact"
-          label={translate('coach.next.logWin')}
+          label={translate('tools.wins.add')}
           onPress={() => navigation.navigate('WinEditor', { source: 'coach', date: doneDay })}
         />
       </HStack>

@@ -38,7 +38,7 @@ export function DictationBanner({ dictation }: { dictation: Dictation }): ReactE
         <Banner
           tone="neutral"
           message={message}
-          actionLabel={translate('common.tryAgain')}
+          actionLabel={translate('common.retry')}
           onAction={downloadModel}
         />
       );

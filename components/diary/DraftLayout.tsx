@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { IconButton } from '@/components/IconButton';
+import { DeleteButton } from '@/components/DeleteButton';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/context/ClockContext';
 import type { Dictation } from '@/hooks/diary/useDictation';
@@ -36,9 +36,7 @@ export function DraftLayout({ dictation, footer, children }: DraftLayoutProps): 
       subtitle={formatDay(date, 'long')}
       actions={
         canDiscard && (
-          <IconButton
-            icon="trash-outline"
-            variant="filled"
+          <DeleteButton
             accessibilityLabel={translate('diary.draft.discard')}
             onPress={() => setIsDiscardDialogOpen(true)}
           />

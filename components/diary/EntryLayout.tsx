@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { CrisisSupportCard } from '@/components/burnout/CrisisSupportCard';
+import { DeleteButton } from '@/components/DeleteButton';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { RecordSyncMarker } from '@/components/sync/RecordSyncMarker';
@@ -49,9 +50,7 @@ export function EntryLayout({ entry, footer, onDelete, children }: EntryLayoutPr
             accessibilityLabel={translate('diary.entry.edit')}
             onPress={() => navigation.navigate('DiaryEditor', { entryId: entry.id })}
           />
-          <IconButton
-            icon="trash-outline"
-            variant="filled"
+          <DeleteButton
             accessibilityLabel={translate('diary.entry.delete')}
             onPress={deleteEntry}
           />

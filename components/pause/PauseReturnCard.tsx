@@ -48,7 +48,7 @@ export function PauseReturnCard({ pause, canRequestStep }: PauseReturnCardProps)
           flex
           variant="secondary"
           size="compact"
-          label={translate('coach.next.logWin')}
+          label={translate('tools.wins.add')}
           onPress={() => navigation.navigate('WinEditor', { date: addDays(pause.resumeDay, -1) })}
         />
         <Button

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { useToday } from '@/context/ClockContext';
-import { addTaskMinutes, type DayLoad } from '@/domain/planner/dayLoad';
+import { addTaskMinutes } from '@/domain/planner/dayLoad';
 import { detectOverload, type Overload, OVERLOAD_DAY_COUNT } from '@/domain/planner/overload';
 import type { Task } from '@/domain/planner/schemas';
 import { getWeekStart } from '@/domain/time/days';
@@ -24,13 +24,6 @@ function formatMessage({ isWeekOverloaded, amberDayCount, dayLoad }: Overload): 
   });
   if (!isWeekOverloaded) return daySentence;
   return dayLoad.level === 'normal' ? weekSentence : `${weekSentence} ${daySentence}`;
-}
-
-function formatSuggestion({ day, freeMinutes }: DayLoad, today: string): string {
-  return translate('planner.overload.chooseLightestDay', {
-    day: formatRelativeDay(day, today),
-    free: formatDuration(freeMinutes),
-  });
 }
 
 interface OverloadWarningProps {
@@ -60,7 +53,9 @@ export function OverloadWarning({
 
   const { lightestDayLoad } = overload;
   const actionProps = lightestDayLoad && {
-    actionLabel: formatSuggestion(lightestDayLoad, today),
+    actionLabel: translate('planner.overload.chooseLightestDay', {
+      day: formatRelativeDay(lightestDayLoad.day, today),
+    }),
     onAction: () => onSelectDay(lightestDayLoad.day),
   };
   return (

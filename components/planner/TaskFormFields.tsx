@@ -15,7 +15,7 @@ import { translate } from '@/i18n/translate';
 import { DayPicker } from './DayPicker';
 import { DurationField } from './DurationField';
 
-const PRESET_MINUTES = [15, 30, 45, 60, 120];
+const PRESET_MINUTES = [15, 30, 60, 120];
 
 interface TaskFormFieldsProps {
   control: TaskForm['control'];
@@ -38,6 +38,7 @@ export function TaskFormFields({
         autoFocus={isNewTask}
         // A saved title is shown whole, because a coach's step can be a full sentence.
         multiline={!isNewTask}
+        minLines={1}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         onSubmitEditing={() => onSubmit()}

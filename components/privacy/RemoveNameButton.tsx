@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DeleteButton } from '@/components/DeleteButton';
 import { translate } from '@/i18n/translate';
 
 interface RemoveNameButtonProps {
@@ -16,7 +16,7 @@ export function RemoveNameButton({ label, name, onRemove }: RemoveNameButtonProp
 
   return (
     <>
-      <Button variant="danger" label={label} onPress={() => setIsDialogOpen(true)} />
+      <DeleteButton accessibilityLabel={label} onPress={() => setIsDialogOpen(true)} />
       <ConfirmDialog
         isOpen={isDialogOpen}
         isDestructive

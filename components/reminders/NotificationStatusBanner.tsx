@@ -51,7 +51,7 @@ export function NotificationStatusBanner(): ReactElement | null {
         <Banner
           tone="danger"
           message={translate('reminders.permission.schedulingFailed')}
-          actionLabel={translate('common.tryAgain')}
+          actionLabel={translate('common.retry')}
           onAction={() => dispatch(reconcileReminders())}
         />
       ) : null;

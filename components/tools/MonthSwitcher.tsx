@@ -20,7 +20,7 @@ export function MonthSwitcher({ months, month, onChange }: MonthSwitcherProps): 
   return (
     <HStack>
       <IconButton
-        icon="caret-back"
+        icon="chevron-back"
         accessibilityLabel={translate('tools.concerns.earlierMonth')}
         isDisabled={!earlierMonth}
         onPress={() => onChange(earlierMonth ?? month)}
@@ -29,7 +29,7 @@ export function MonthSwitcher({ months, month, onChange }: MonthSwitcherProps): 
         {formatDay(`${month}-01`, 'monthYear')}
       </AppText>
       <IconButton
-        icon="caret-forward"
+        icon="chevron-forward"
         accessibilityLabel={translate('tools.concerns.laterMonth')}
         isDisabled={!laterMonth}
         onPress={() => onChange(laterMonth ?? month)}

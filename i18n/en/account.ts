@@ -3,7 +3,7 @@ export const account = {
   help: {
     title: 'Help and legal',
     support: 'Support lines',
-    supportSubtitle: 'Someone to talk to, in confidence',
+    supportSubtitle: 'Someone to talk to',
     terms: 'Terms of use',
     privacyPolicy: 'Privacy policy',
     linkFailed: 'That page could not be opened.',

@@ -27,7 +27,7 @@ export const ai = {
   status: {
     unreachable: {
       title: 'Will analyse when online',
-      message: 'This is saved on your phone and will be sent by itself.',
+      message: 'This is saved on your phone, and is sent as soon as you are back online.',
     },
     retrying: {
       title: 'Will analyse when online',
@@ -48,7 +48,7 @@ export const ai = {
     },
     subscription_required: {
       title: 'Subscription not confirmed',
-      message: 'The server found no active subscription. This stays queued.',
+      message: 'Your account shows no active subscription. This stays queued.',
     },
     quota_exceeded: {
       title: 'Daily limit reached',
@@ -70,7 +70,7 @@ export const ai = {
   },
   actions: {
     choose: 'Review and choose',
-    renew: 'See plans',
+    renew: 'See subscription options',
     discard: 'Discard',
     writeStep: 'Write my own step',
   },

@@ -100,7 +100,7 @@ export const burnout = {
       other:
         'Chart of %{count} burnout scores, from %{lowest} to %{highest}. The latest is %{latest} on %{latestDay}.',
     },
-    chartHint: 'Touch a day to read it. Gaps have no entry.',
+    chartHint: 'Touch a day to read it. A gap is a day without a score.',
     previousDay: 'Previous score',
     nextDay: 'Next score',
     average: 'Average',
@@ -142,7 +142,7 @@ export const burnout = {
   },
 
   support: {
-    title: 'Support',
+    title: 'Support lines',
     open: 'Find support',
     openHint: 'Confidential lines in your country',
     introduction:
@@ -151,7 +151,7 @@ export const burnout = {
     otherCountry: 'Somewhere else',
     emergency: 'In immediate danger',
     emergencyServices: 'Emergency services',
-    emergencyHint: 'If your life or someone else’s is at risk',
+    emergencyHint: 'If a life is at risk',
     otherEmergencyHint: 'Works across the EU, and from mobiles in many other countries',
     otherCountryMessage:
       'Steadway has no support lines for this country. A local doctor or your employer’s assistance programme can point you to one.',

@@ -30,7 +30,6 @@ export const career = {
   noPlan: {
     title: 'No plan yet',
     message: 'Build your career plan first. It takes about a minute.',
-    action: 'Go to Career',
   },
   levelsChanged: {
     title: 'Your levels have changed',
@@ -44,7 +43,7 @@ export const career = {
     nextTarget: 'Your target',
     congratulations: 'Congratulations. Choose your new level, and what comes next.',
     historyNote:
-      'Your present plan moves to your history. Your ratings and your own milestones and criteria carry over.',
+      'Your current plan moves to your history. Your ratings and your own milestones and criteria carry over.',
     topLevel:
       'This is the top of the ladder, so your next plan has only the milestones that you write.',
     preview: 'Preview the plan',
@@ -180,8 +179,7 @@ export const career = {
     noScore: '–',
     noCheckIns: 'No check-ins',
     latestWins: 'Latest wins',
-    noWins:
-      'No wins logged in this period. If one comes to mind, put it in your note on the last step.',
+    noWins: 'No wins in this period. If one comes to mind, add it now.',
     completedMilestones: 'Milestones completed',
     skillsIntro: 'Rate what a partner has seen you do, not what you could do given the chance.',
     closeMilestones: 'Tick those you have completed',

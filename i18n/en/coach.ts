@@ -64,7 +64,6 @@ export const coach = {
     getNextStep: 'Get next step',
     doneLeadIn: 'Step done',
     doneMessage: 'If something came of it, keep it for your promotion case.',
-    logWin: 'Log a win',
   },
   milestoneChange: {
     message:
@@ -78,7 +77,7 @@ export const coach = {
     writeTitle: 'Write your own step',
     textLabel: 'Step',
     textHint: 'Say who, what and when.',
-    minutesLabel: 'Time needed',
+    minutesLabel: 'Estimated time',
     deepWorkHint: 'Goes into your focus hours',
     repeatedError:
       'This is the same as an earlier attempt. Make it smaller, or tie it to other work.',

@@ -13,7 +13,6 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
-  tryAgain: 'Try again',
   undo: 'Undo',
   clearField: 'Clear %{label}',
   ratingOption: '%{label}: %{rating} of %{max}',

@@ -30,7 +30,7 @@ export const diary = {
     no_speech: 'Recording paused because nothing was heard.',
     failed: 'Recording stopped unexpectedly. Your words so far are kept. Try again, or type.',
     permission_denied:
-      'Steadway needs the microphone to take dictation. Allow it in Settings, or type.',
+      'Steadway needs the microphone to take dictation. Allow it in your phone’s settings, or type.',
     unsupported:
       'This phone cannot transcribe English without sending audio away, so type your diary instead.',
     model_missing:
@@ -38,7 +38,7 @@ export const diary = {
     model_downloading:
       'The speech model has been requested, and can take a few minutes. You can type in the meantime.',
     download_failed: 'The speech model could not be downloaded. Check your connection, or type.',
-    openSettings: 'Open Settings',
+    openSettings: 'Open phone settings',
     download: 'Download the speech model',
   },
 

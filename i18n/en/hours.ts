@@ -53,7 +53,6 @@ export const hours = {
     openingEditHint: 'A new total replaces your weekly figures up to that day.',
     leaveDays: 'Days of leave still to take',
     leaveHint: 'Include public holidays, and lower the number as you take them.',
-    save: 'Save target',
     remove: 'Remove target',
     removed: 'Target removed',
   },

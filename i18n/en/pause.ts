@@ -2,7 +2,7 @@ export const pause = {
   title: 'Pause coaching',
   activeTitle: 'Coaching is paused',
   description:
-    'No new steps and no step reminders until you are back. Check-ins, your diary and your planner carry on.',
+    'No steps or step reminders until you are back. Check-ins, the diary and the planner carry on.',
   reasonLabel: 'Reason',
   reasons: {
     crunch: { title: 'Crunch', description: 'A deal, a trial or a deadline' },
@@ -24,7 +24,7 @@ export const pause = {
     crunch: 'What went well during the crunch?',
     leave: 'Any wins from around your time off?',
     message: 'Note anything since %{day} while you still remember it.',
-    winCount: { one: '1 win logged since %{day}.', other: '%{count} wins logged since %{day}.' },
+    winCount: { one: '1 win added since %{day}.', other: '%{count} wins added since %{day}.' },
     getStep: 'Get one small step',
   },
 };

@@ -24,7 +24,7 @@ export const privacy = {
     emptyTitle: 'Keep client names from the AI',
     emptyMessage:
       'List a client and the AI sees only a code name, such as Client-A. Names that are not on the list are sent as you wrote them.',
-    add: 'Add client',
+    add: 'Add a client',
     search: 'Search clients',
     noMatch: 'No client matches that search.',
   },

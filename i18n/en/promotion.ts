@@ -2,10 +2,8 @@ export const promotion = {
   title: 'Promotion case',
   description: 'Turn your wins into evidence',
   coverage: 'Evidence for %{coveredCount} of %{skillCount} skills',
-  noPlanTitle: 'Start with a plan',
   noPlanMessage:
     'Your plan names the skills that the next level asks for. Your wins then become the evidence.',
-  noPlanAction: 'Go to my plan',
   leadIn: 'The case for %{level}',
   coverageHint:
     'A committee remembers examples. The coach steers your next steps towards the skills that have none.',
@@ -16,8 +14,7 @@ export const promotion = {
   latestEvidence: 'Latest on %{day}',
   untaggedWins: { one: '1 win to tag', other: '%{count} wins to tag' },
   untaggedHint: 'Choose the skills that each one shows',
-  addCriterion: 'Add your firm’s own criterion',
-  addCriterionHint: 'Use the words on your appraisal form',
+  addCriterionHint: 'As on your appraisal form',
   exportAction: 'Export the case',
   export: {
     title: 'Export the case',

@@ -21,10 +21,9 @@ export const settings = {
   planning: {
     title: 'Your day',
     diaryMode: 'Diary mode',
-    diaryModeSubtitle: 'Home shows the diary',
-    workingDay: 'Focus hours and capacity',
-    workingDaySubtitle: '%{start}–%{end} · %{capacity} a day',
-    workingDayTitle: 'Working day',
+    diaryModeSubtitle: 'Show the diary on Home',
+    workingDay: 'Working day',
+    workingDaySubtitle: 'Focus %{start}–%{end} · capacity %{capacity}',
     focusHours: 'Focus hours',
     capacity: 'Daily capacity',
     capacityDescription:
@@ -32,7 +31,7 @@ export const settings = {
     capacityLabel: 'Hours a day',
     capacityHint: 'For example 8, 7.5 or 9 h 15 min.',
     capacityError: 'Enter between %{minimum} and %{maximum}.',
-    calendar: 'Calendar',
+    calendar: 'Calendars',
     calendarSubtitle: 'Meetings beside your tasks',
     reminders: 'Reminders',
     remindersSubtitle: 'Steps, follow-ups and check-ins',
@@ -41,7 +40,7 @@ export const settings = {
     title: 'Confidentiality',
     clientsSubtitle: 'Unlisted names are sent as written',
     requestLogSubtitle: 'See what went to the AI',
-    privacySubtitle: 'Your consent, and where data goes',
+    privacySubtitle: 'Your consent and your data',
   },
   service: {
     title: 'Subscription and sync',

@@ -10,7 +10,7 @@ export const sponsors = {
     overdue: 'Due a catch-up',
   },
   sections: {
-    overdue: 'Overdue',
+    overdue: 'Due a catch-up',
     inTouch: 'In touch',
   },
   roles: {
@@ -46,7 +46,7 @@ export const sponsors = {
     newTitle: 'New person',
     editTitle: 'Edit person',
     name: 'Full name',
-    nameHint: 'The first name and the surname are hidden from the AI too.',
+    nameHint: 'The AI sees a code name, even if you write only the first name or the surname.',
     aliasesHint: 'Nicknames or other spellings. Separate them with commas.',
     role: 'Role in the decision',
     roleHint: '%{description} Overdue after %{dayCount} days without contact.',

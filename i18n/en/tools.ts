@@ -113,7 +113,6 @@ export const tools = {
     witnessLabel: 'Who saw it (optional)',
     witnessPlaceholder: 'A name or a role',
     dateLabel: 'Date',
-    save: 'Save win',
     saved: 'Win saved',
     delete: 'Delete win',
     deleted: 'Win deleted',

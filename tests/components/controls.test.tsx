@@ -107,8 +107,38 @@ describe('ErrorBoundary', () => {
     consoleError.mockRestore();
     Child.mockReturnValue(<Text>Recovered</Text>);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });
+});
+
+describe('LabeledSlider', () => {
+  it.each([
+    { actionName: 'increment', value: 6, expectedValue: 6.5 },
+    { actionName: 'decrement', value: 6, expectedValue: 5.5 },
+    { actionName: 'increment', value: 10, expectedValue: 10 },
+    { actionName: 'decrement', value: 0, expectedValue: 0 },
+  ])(
+    "moves from $value to $expectedValue on a screen reader's $actionName",
+    ({ actionName, value, expectedValue }) => {
+      const onChange = jest.fn();
+      renderControl(
+        <LabeledSlider
+          label="Sleep"
+          minLabel="0 h"
+          maxLabel="10 h"
+          step={0.5}
+          value={value}
+          onChange={onChange}
+        />,
+      );
+
+      fireEvent(screen.getByRole('adjustable', { name: 'Sleep' }), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      });
+
+      expect(onChange).toHaveBeenCalledWith(expectedValue);
+    },
+  );
 });

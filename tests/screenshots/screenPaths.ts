@@ -39,9 +39,9 @@ export const COMMON_PATHS: ScreenPaths = {
   'profession-settings': createPath('Home', 'Settings', 'Profession'),
   'level-settings': createPath('Home', 'Settings', 'Level and target'),
   'country-settings': createPath('Home', 'Settings', 'Country'),
-  'working-day': createPath('Home', 'Settings', 'Focus hours and capacity'),
+  'working-day': createPath('Home', 'Settings', 'Working day'),
   clients: createPath('Home', 'Settings', 'Client list'),
-  'new-client': createPath('Home', 'Settings', 'Client list', /^Add (a )?client/),
+  'new-client': createPath('Home', 'Settings', 'Client list', 'Add a client'),
   'request-log': createPath('Home', 'Settings', 'Request log'),
   privacy: createPath('Home', 'Settings', 'Privacy'),
   support: createPath('Home', 'Settings', 'Support lines'),
@@ -80,7 +80,7 @@ export const DEMO_RECORD_PATHS: ScreenPaths = {
 
 /** Screens that the demo lacks, on an account without a plan. */
 export const NEW_ACCOUNT_PATHS: ScreenPaths = {
-  'calendar-settings': createPath('Home', 'Settings', /^Calendar/),
+  'calendar-settings': createPath('Home', 'Settings', 'Calendars'),
   'reminder-settings': createPath('Home', 'Settings', 'Reminders'),
   'delete-account': createPath('Home', 'Settings', 'Delete account'),
   'plan-draft': createPath('Career', 'Build my plan'),

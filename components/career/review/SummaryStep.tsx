@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { HStack } from '@/components/HStack';
 import { Row } from '@/components/Row';
@@ -8,6 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { StatTile } from '@/components/StatTile';
 import { useToday } from '@/context/ClockContext';
 import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
@@ -17,6 +19,7 @@ import { selectReviewSummary } from '@/store/career/reviewSelectors';
 const VISIBLE_WIN_COUNT = 5;
 
 export function SummaryStep({ periodStart }: { periodStart: string }): ReactElement {
+  const navigation = useAppNavigation();
   const today = useToday();
   const summary = useAppSelector((state) => selectReviewSummary(state, periodStart, today));
   const previousNote = useAppSelector(selectPlanReviews).at(-1)?.note;
@@ -69,6 +72,12 @@ export function SummaryStep({ periodStart }: { periodStart: string }): ReactElem
       ) : (
         <AppText variant="secondary">{translate('career.review.noWins')}</AppText>
       )}
+      <Button
+        variant="neutral"
+        icon="add"
+        label={translate('tools.wins.add')}
+        onPress={() => navigation.navigate('WinEditor')}
+      />
     </>
   );
 }

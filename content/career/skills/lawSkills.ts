@@ -41,7 +41,7 @@ export const LAW_SKILLS = {
     id: 'law-client-relationships',
     name: 'Client relationships',
     rubric: {
-      level1: 'Clients know you as a name copied on e-mails.',
+      level1: 'Clients know you as a name copied on emails.',
       level3: 'Your counterparts at the client call you first on live matters.',
       level5: 'General counsel ask for your view before there is a matter.',
     },

@@ -70,7 +70,7 @@ describe('deletion', () => {
   it('can be retried after a failure', async () => {
     const services = await renderFailedDeletion();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     await waitForWelcome();
 
     expect(services.account.isAccountDeleted()).toBe(true);

@@ -82,7 +82,7 @@ it('offers a win and the next step after Done', async () => {
 
   await pressText('Done');
 
-  expect(screen.getByText('Log a win')).toBeOnTheScreen();
+  expect(screen.getByText('Add a win')).toBeOnTheScreen();
   expect(screen.getByText('Get next step')).toBeOnTheScreen();
 });
 

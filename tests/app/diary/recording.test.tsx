@@ -81,7 +81,7 @@ it('links to the system settings when the microphone is denied', async () => {
   await navigateTo('Diary');
 
   fireEvent.press(screen.getByRole('button', { name: 'Start recording' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Open phone settings' }));
 
   expect(services.links.openSystemSettings).toHaveBeenCalled();
 });

@@ -23,7 +23,7 @@ it('reads a target of "1.800" as 1,800 hours', async () => {
   await pressButton('Set a target');
   await fillField('Billable hours a year', '1.800');
   await fillField(/Hours billed up to/, '320');
-  await pressButton('Save target');
+  await pressButton('Save');
 
   expect(await screen.findByText('320 of 1,800 hours')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ describe('with a target', () => {
   it('keeps the weekly figures when only the leave changes', async () => {
     await pressButton('Edit target');
     await fillField('Days of leave still to take', '12,5');
-    await pressButton('Save target');
+    await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Last week' })).toHaveTextContent(/40 h/);
   });
@@ -61,7 +61,7 @@ describe('with a target', () => {
   it('replaces earlier weekly figures with a new total', async () => {
     await pressButton('Edit target');
     await fillField(/Hours billed up to/, '350');
-    await pressButton('Save target');
+    await pressButton('Save');
 
     expect(await screen.findByText('350 of 1,800 hours')).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ it('starts the next billing year from zero', async () => {
   await navigateTo('HoursPace');
 
   await pressButton('Start the new year');
-  await pressButton('Save target');
+  await pressButton('Save');
 
   expect(await screen.findByText('0 of 1,800 hours')).toBeOnTheScreen();
 });

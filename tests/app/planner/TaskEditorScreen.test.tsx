@@ -31,7 +31,7 @@ describe('a new task', () => {
   it('takes a title and one more tap', async () => {
     await openNewTask();
 
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(await screen.findByRole('checkbox', { name: 'Draft the memo' })).toBeOnTheScreen();
     expect(listTasks()).toMatchObject([{ day: TEST_TODAY, minutes: 30, source: 'user' }]);
@@ -46,7 +46,7 @@ describe('a new task', () => {
       await pressButton('Add task');
       expect(screen.getByRole('button', { name: 'Day' })).toHaveTextContent(/Thursday,? 11 March/);
       await fillField('Title', 'Draft the memo');
-      await pressButton('Save task');
+      await pressButton('Save');
 
       expect(
         await screen.findByRole('radio', { name: /Thursday,? 11 March, 30 min planned/ }),
@@ -59,7 +59,7 @@ describe('a new task', () => {
     await renderApp();
     await navigateTo('TaskEditor', { title: 'Ask for feedback' });
 
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(listTasks()).toMatchObject([{ title: 'Ask for feedback' }]);
   });
@@ -68,7 +68,7 @@ describe('a new task', () => {
     await renderApp({ now: `${TEST_TODAY}T09:30:00Z` });
     await navigateTo('TaskEditor', { title: 'Book travel' });
 
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(await screen.findByText('Saved for after your focus hours')).toBeOnTheScreen();
   });
@@ -78,14 +78,14 @@ describe('a new task', () => {
 
     await fillField('Estimated time', '1h30');
     await userEvent.press(screen.getByRole('switch', { name: 'Deep work' }));
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(listTasks()).toMatchObject([{ minutes: 90, deepWork: true }]);
   });
 
   it('is created once by a double tap', async () => {
     await openNewTask();
-    const saveButton = screen.getByRole('button', { name: 'Save task' });
+    const saveButton = screen.getByRole('button', { name: 'Save' });
 
     await act(async () => {
       fireEvent.press(saveButton);
@@ -102,7 +102,7 @@ describe('a new task', () => {
     await openNewTask();
 
     await fillField(label, text);
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
@@ -125,14 +125,14 @@ describe('a new task', () => {
     await openNewTask(heavyTasks);
 
     expect(screen.getByText('Overloaded week')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save task' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
   it('goes to the lightest day with one tap on the warning', async () => {
     await openNewTask([buildTask({ minutes: 480 })]);
 
     await pressButton(/Lightest day: Tomorrow/);
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(listTasks()).toContainEqual(
       expect.objectContaining({ title: 'Draft the memo', day: '2027-03-10' }),
@@ -150,7 +150,7 @@ describe('a saved task', () => {
     await openSavedTask();
 
     await userEvent.press(screen.getByRole('radio', { name: /Friday.*free/ }));
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(listTasks()).toEqual([{ ...task, day: '2027-03-12' }]);
   });
@@ -178,7 +178,7 @@ describe('a saved task', () => {
     await fillField('Title', 'Send the final invoice');
     await act(async () => getStore().dispatch(saveRecord('tasks', task.id, { minutes: 15 })));
 
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(listTasks()).toMatchObject([{ title: 'Send the final invoice', minutes: 15 }]);
   });
@@ -188,7 +188,7 @@ describe('a saved task', () => {
     await fillField('Title', 'Send the final invoice');
     await act(async () => getStore().dispatch(deleteRecord('tasks', task.id)));
 
-    await pressButton('Save task');
+    await pressButton('Save');
 
     expect(listTasks()).toMatchObject([{ title: 'Send the final invoice' }]);
   });

@@ -18,7 +18,7 @@ function submitName(name: string) {
 }
 
 it('lists a new client once after a double tap on Save', async () => {
-  await openEditor('Add client');
+  await openEditor('Add a client');
 
   submitName('Veldora');
   submitName('Veldora');
@@ -28,7 +28,7 @@ it('lists a new client once after a double tap on Save', async () => {
 });
 
 it('refuses a name that is already listed', async () => {
-  await openEditor('Add client');
+  await openEditor('Add a client');
 
   submitName('NORTH WIND');
 

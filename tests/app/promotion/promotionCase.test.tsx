@@ -21,7 +21,7 @@ it('tags a win that is added from a skill without evidence', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Add a win for Drafting' }));
   await userEvent.paste(screen.getByLabelText('What went well'), 'Drafted the agreement');
-  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByRole('button', { name: 'Drafting' })).toHaveTextContent(/1 win/);
 });
@@ -31,7 +31,7 @@ it('counts an existing win as evidence once it is tagged', async () => {
   await navigateTo('WinEditor', { winId: 'win-1' });
 
   await userEvent.press(screen.getByRole('checkbox', { name: 'Advocacy' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
   await navigateTo('PromotionCase');
 
   expect(screen.getByText('Evidence for 1 of 2 skills')).toBeOnTheScreen();
@@ -42,7 +42,7 @@ it('stops counting a win as evidence once its tag is removed', async () => {
   await navigateTo('WinEditor', { winId: 'win-1' });
 
   await userEvent.press(screen.getByRole('checkbox', { name: 'Advocacy' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
   await navigateTo('PromotionCase');
 
   expect(screen.getByText('Evidence for 0 of 2 skills')).toBeOnTheScreen();

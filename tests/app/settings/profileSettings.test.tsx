@@ -15,7 +15,7 @@ function submitCapacity(text: string) {
 }
 
 it('shows a saved capacity in Settings', async () => {
-  await openSetting('Focus hours and capacity');
+  await openSetting('Working day');
 
   submitCapacity('7,5');
 
@@ -23,7 +23,7 @@ it('shows a saved capacity in Settings', async () => {
 });
 
 it('names the valid range for a capacity outside it', async () => {
-  await openSetting('Focus hours and capacity');
+  await openSetting('Working day');
 
   submitCapacity('23');
 

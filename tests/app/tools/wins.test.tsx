@@ -16,7 +16,7 @@ it('lists a new win after saving it', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Add a win' }));
 
   await userEvent.paste(screen.getByLabelText('What went well'), 'Won the pitch');
-  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('Won the pitch')).toBeOnTheScreen();
 });
@@ -24,7 +24,7 @@ it('lists a new win after saving it', async () => {
 it('creates one win for a double tap on Save', async () => {
   await renderApp();
   await navigateTo('WinEditor', { text: 'Asked for the criteria', source: 'coach' });
-  const saveButton = screen.getByRole('button', { name: 'Save win' });
+  const saveButton = screen.getByRole('button', { name: 'Save' });
 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
@@ -37,7 +37,7 @@ it('names the limit when a win is too long', async () => {
   await renderApp();
   await navigateTo('WinEditor', { text: 'a'.repeat(2001) });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('Keep this to 2,000 characters or fewer.')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ it('stores an emptied result as null', async () => {
   await navigateTo('WinEditor', { winId: 'win-1' });
 
   await userEvent.clear(screen.getByLabelText('Measurable result (optional)'));
-  await userEvent.press(screen.getByRole('button', { name: 'Save win' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(listWins()).toEqual([buildWin({ result: null })]);
 });

@@ -140,7 +140,7 @@ export const CONSULTANT_TO_SENIOR_CONSULTANT: PlanTemplate = {
             'A senior consultant can be left alone with a client. Your manager needs to see that.',
           skill: CONSULTING_SKILLS.clientRelationships.name,
           smaller: {
-            text: 'Answer one client e-mail today with a short call instead.',
+            text: 'Answer one client email today with a short call instead.',
             minutes: 5,
           },
           embedded: {

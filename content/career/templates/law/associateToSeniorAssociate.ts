@@ -48,7 +48,7 @@ export const ASSOCIATE_TO_SENIOR_ASSOCIATE: PlanTemplate = {
           rationale: 'The blanks show which work to ask for while there is still time to get it.',
           skill: LAW_SKILLS.partnerSupport.name,
           smaller: {
-            text: 'E-mail HR for the senior associate criteria and the date when nominations close.',
+            text: 'Email HR for the senior associate criteria and the date when nominations close.',
             minutes: 5,
           },
           embedded: {
@@ -212,7 +212,7 @@ export const ASSOCIATE_TO_SENIOR_ASSOCIATE: PlanTemplate = {
             'You learn what the advice is for, and they learn that you make their job easier.',
           skill: LAW_SKILLS.clientRelationships.name,
           smaller: {
-            text: 'Answer one client e-mail today with a short phone call instead.',
+            text: 'Answer one client email today with a short phone call instead.',
             minutes: 5,
           },
           embedded: {
@@ -311,7 +311,7 @@ export const ASSOCIATE_TO_SENIOR_ASSOCIATE: PlanTemplate = {
             minutes: 5,
           },
           embedded: {
-            text: 'When you deliver {task}, ask the partner for one line of feedback by e-mail.',
+            text: 'When you deliver {task}, ask the partner for one line of feedback by email.',
             minutes: 5,
           },
         },

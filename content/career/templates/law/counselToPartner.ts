@@ -118,7 +118,7 @@ export const COUNSEL_TO_PARTNER: PlanTemplate = {
           },
         },
         {
-          text: 'Before month end, list the matters that the firm won because you were on the pitch, and ask each lead partner to confirm it by e-mail.',
+          text: 'Before month end, list the matters that the firm won because you were on the pitch, and ask each lead partner to confirm it by email.',
           minutes: 40,
           deepWork: true,
           rationale: 'Fees that depend on you count only when the partner who billed them says so.',

@@ -48,7 +48,7 @@ export const SENIOR_ASSOCIATE_TO_COUNSEL: PlanTemplate = {
             'Work that leaves the firm is the simplest evidence that a specialism will pay.',
           skill: LAW_SKILLS.practiceStrategy.name,
           smaller: {
-            text: 'Ask one partner by e-mail what they last had to refer to another firm.',
+            text: 'Ask one partner by email what they last had to refer to another firm.',
             minutes: 5,
           },
           embedded: {
@@ -250,7 +250,7 @@ export const SENIOR_ASSOCIATE_TO_COUNSEL: PlanTemplate = {
             'The committee approves a role before it approves a person, and the role has to pay.',
           skill: LAW_SKILLS.practiceStrategy.name,
           smaller: {
-            text: 'E-mail finance for your last three years of hours and recovery rates.',
+            text: 'Email finance for your last three years of hours and recovery rates.',
             minutes: 5,
           },
           embedded: {

@@ -37,7 +37,7 @@ export const SENIOR_ASSOCIATE_TO_PARTNER: PlanTemplate = {
           rationale: 'It tells you the real test, and tells them that you intend to take it.',
           skill: LAW_SKILLS.practiceStrategy.name,
           smaller: {
-            text: "E-mail HR for the partnership criteria and this year's timetable.",
+            text: "Email HR for the partnership criteria and this year's timetable.",
             minutes: 5,
           },
           embedded: {
@@ -109,7 +109,7 @@ export const SENIOR_ASSOCIATE_TO_PARTNER: PlanTemplate = {
             "A case built on low-margin work dilutes the partners' profits, however busy it keeps you.",
           skill: LAW_SKILLS.financialManagement.name,
           smaller: {
-            text: 'E-mail finance for the recovery rate on your three largest matters.',
+            text: 'Email finance for the recovery rate on your three largest matters.',
             minutes: 5,
           },
           embedded: {
@@ -236,7 +236,7 @@ export const SENIOR_ASSOCIATE_TO_PARTNER: PlanTemplate = {
             'Credit is easy to agree when a matter opens, and awkward to claim a year later.',
           skill: LAW_SKILLS.businessDevelopment.name,
           smaller: {
-            text: 'Save the last e-mail in which a client instructed you directly.',
+            text: 'Save the last email in which a client instructed you directly.',
             minutes: 5,
           },
           embedded: {

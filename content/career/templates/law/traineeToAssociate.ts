@@ -56,7 +56,7 @@ export const TRAINEE_TO_ASSOCIATE: PlanTemplate = {
           },
         },
         {
-          text: 'Today, e-mail whoever runs trainee development for the application dates and every admission requirement that you still lack.',
+          text: 'Today, email whoever runs trainee development for the application dates and every admission requirement that you still lack.',
           minutes: 15,
           deepWork: false,
           rationale: 'A missing form or exam can delay admission however good your reviews are.',
@@ -110,7 +110,7 @@ export const TRAINEE_TO_ASSOCIATE: PlanTemplate = {
           },
         },
         {
-          text: 'After your next briefing, e-mail your supervisor three lines: what you will produce, by when, and what you are assuming.',
+          text: 'After your next briefing, email your supervisor three lines: what you will produce, by when, and what you are assuming.',
           minutes: 10,
           deepWork: false,
           rationale:
@@ -195,7 +195,7 @@ export const TRAINEE_TO_ASSOCIATE: PlanTemplate = {
             'Teams prefer a candidate who is certain to accept. Do not assume that they know.',
           skill: LAW_SKILLS.partnerSupport.name,
           smaller: {
-            text: 'E-mail the assistant to the head of the team for a ten-minute slot.',
+            text: 'Email the assistant to the head of the team for a ten-minute slot.',
             minutes: 5,
           },
           embedded: {

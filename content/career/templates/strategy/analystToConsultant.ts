@@ -174,7 +174,7 @@ export const ANALYST_TO_CONSULTANT: PlanTemplate = {
             minutes: 10,
           },
           embedded: {
-            text: 'Get the input that you need for {task} by calling the client instead of e-mailing.',
+            text: 'Get the input that you need for {task} by calling the client instead of emailing.',
             minutes: 5,
           },
         },
