@@ -31,7 +31,7 @@ it('creates one person after a double tap on Save', async () => {
 it('lists a sponsor as overdue after 45 days', async () => {
   await renderOverdueSponsor();
 
-  expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Due a catch-up' })).toBeOnTheScreen();
 });
 
 it('clears the overdue state when a contact is recorded', async () => {
@@ -39,7 +39,7 @@ it('clears the overdue state when a contact is recorded', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Spoke today with Odalys Brandt' }));
 
-  expect(screen.queryByRole('heading', { name: 'Overdue' })).toBeNull();
+  expect(screen.queryByRole('heading', { name: 'Due a catch-up' })).toBeNull();
 });
 
 it('restores the previous contact day on Undo', async () => {
