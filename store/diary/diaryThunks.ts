@@ -73,9 +73,9 @@ export function confirmDiary(
     if (entry === null || entry.status === 'confirmed') return;
 
     const confirmedWins = wins.filter(({ text }) => text.trim() !== '');
-    // The wins are written first: after a termination in between, confirming again reuses their ids.
     confirmedWins.forEach((win, index) => {
       const id = getDiaryWinId(entryId, index);
+      // A win that another device created can arrive before its entry's new status.
       if (selectRecord(getState(), 'wins', id) === null) {
         dispatch(addWin({ ...win, id, date: entry.date, source: 'diary' }));
       }

@@ -4,8 +4,14 @@ import type { AccountStorage } from './accountStorage';
 import { listStorageWrites } from './listStorageWrites';
 import { parseStoredState } from './parseStoredState';
 import { repairStoredState } from './repairStoredState';
-import { FORMAT_VERSION, FORMAT_VERSION_KEY, type PersistedState } from './storageFormat';
+import {
+  FORMAT_VERSION,
+  FORMAT_VERSION_KEY,
+  JOURNAL_KEY,
+  type PersistedState,
+} from './storageFormat';
 import type { LoadStatus } from './storageStatusSlice';
+import { parseJournal } from './writeOrder';
 import type { WriteQueue } from './writeQueue';
 
 export interface StorageAdapter extends Storage {
@@ -28,10 +34,17 @@ export function createStorageAdapter(
     const storedVersion = Number(valueByKey.get(FORMAT_VERSION_KEY));
     if (storedVersion > FORMAT_VERSION) return 'newer_version';
 
+    const interruptedWrites = parseJournal(valueByKey.get(JOURNAL_KEY));
+    for (const { key, value } of interruptedWrites) valueByKey.set(key, JSON.stringify(value));
+
     const { state, corruptValueByKey } = parseStoredState(valueByKey, defaults);
     latestState = await repairStoredState(storage, state, corruptValueByKey);
     if (storedVersion !== FORMAT_VERSION) {
       writeQueue.enqueueWrites([{ key: FORMAT_VERSION_KEY, value: FORMAT_VERSION }]);
+    }
+    if (interruptedWrites.length > 0) {
+      writeQueue.enqueueWrites(interruptedWrites);
+      await writeQueue.flushWrites();
     }
     return 'loaded';
   }

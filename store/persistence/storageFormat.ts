@@ -18,6 +18,7 @@ export type PersistedState = Pick<RootState, (typeof PERSISTED_SLICE_NAMES)[numb
 
 // These keys are relative to the account's prefix.
 export const FORMAT_VERSION_KEY = 'formatVersion';
+export const JOURNAL_KEY = 'journal';
 export const SYNC_CURSOR_KEY = 'syncCursor';
 export const OUTBOX_PREFIX = 'outbox/';
 export const REQUEST_LOG_PREFIX = 'requestLog/';

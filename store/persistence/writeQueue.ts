@@ -2,7 +2,7 @@ import { calculateRetryDelayMs } from '@/store/sync/calculateRetryDelay';
 
 import type { AccountStorage } from './accountStorage';
 import type { StorageWrite } from './listStorageWrites';
-import { FORMAT_VERSION_KEY, OUTBOX_PREFIX, SYNC_CURSOR_KEY } from './storageFormat';
+import { JOURNAL_REMOVAL, orderWrites } from './writeOrder';
 
 export interface WriteQueue {
   /** A later write replaces a queued write to the same key. */
@@ -11,17 +11,6 @@ export interface WriteQueue {
   flushWrites(): Promise<boolean>;
   /** Resolves once the write in progress has settled. Nothing is written afterwards. */
   close(): Promise<void>;
-}
-
-/**
- * This order makes termination between any two writes safe. The outbox restores a local change
- * whose partition was not written, and an old cursor repeats a pull whose partitions were not.
- */
-function getWriteRank({ key, value }: StorageWrite): number {
-  if (key === FORMAT_VERSION_KEY) return 0;
-  // Removals succeed on a full disk, so an acknowledged entry is not pushed again after a restart.
-  if (key.startsWith(OUTBOX_PREFIX)) return value === undefined ? 1 : 2;
-  return key === SYNC_CURSOR_KEY ? 4 : 3;
 }
 
 /** Writes one key at a time, stops at the first failure, and retries with backoff. */
@@ -35,11 +24,12 @@ export function createWriteQueue(
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
+  function enqueueWrites(writes: readonly StorageWrite[]): void {
+    for (const write of writes) pendingWriteByKey.set(write.key, write);
+  }
+
   async function writePendingValues(): Promise<void> {
-    const writes = [...pendingWriteByKey.values()].sort(
-      (left, right) => getWriteRank(left) - getWriteRank(right),
-    );
-    for (const write of writes) {
+    for (const write of orderWrites([...pendingWriteByKey.values()])) {
       if (write.value === undefined) await storage.removeValue(write.key);
       else await storage.writeValue(write.key, JSON.stringify(write.value));
 
@@ -57,6 +47,8 @@ export function createWriteQueue(
       failureCount = 0;
       return true;
     } catch {
+      // Sync continues from memory, so a journal that remained would replay outdated values.
+      enqueueWrites([JOURNAL_REMOVAL]);
       failureCount += 1;
       retryTimeoutId = setTimeout(() => void flushWrites(), calculateRetryDelayMs(failureCount));
       onFailureChange(true);
@@ -70,11 +62,8 @@ export function createWriteQueue(
   }
 
   return {
+    enqueueWrites,
     flushWrites,
-
-    enqueueWrites(writes) {
-      for (const write of writes) pendingWriteByKey.set(write.key, write);
-    },
 
     async close() {
       isClosed = true;
