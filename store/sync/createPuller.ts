@@ -1,13 +1,9 @@
 import { COLLECTION_NAMES, type CollectionName } from '@/domain/records/collections';
 import { sendWithTimeout } from '@/services/network/sendWithTimeout';
-import type {
-  AccountRevisions,
-  RemoteDocument,
-  RevisionByCollection,
-} from '@/services/remote/remoteRecordService';
+import type { AccountRevisions, RevisionByCollection } from '@/services/remote/remoteRecordService';
 import type { RecordChange } from '@/store/records/recordTypes';
 
-import { mergeDocuments } from './mergeDocuments';
+import { mergeDocuments, type ParsedDocument, parseDocument } from './mergeDocuments';
 import { pullCompleted, type PullResult } from './syncActions';
 import type { SyncContext } from './syncContext';
 import { firstPullProgressed } from './syncStatusSlice';
@@ -22,7 +18,7 @@ export function createPuller(
   onDownloaded: () => void,
 ): () => Promise<void> {
   // Outlives a failed pull, so that the next attempt resumes after the last page received.
-  const downloads = new Map<CollectionName, RemoteDocument[]>();
+  const downloads = new Map<CollectionName, ParsedDocument[]>();
   let isFirstPullOfLaunch = true;
 
   function getStartRevision(collection: CollectionName, account: AccountRevisions): number {
@@ -48,7 +44,8 @@ export function createPuller(
         () => remote.listDocuments(uid, collection, { after, size }),
         signal,
       );
-      documents.push(...page);
+      // Parsed per page, because parsing a large account at once blocks rendering for seconds.
+      documents.push(...page.map((document) => parseDocument(collection, document)));
       isLastPage = page.length < size;
       size = Math.min(size * 2, PAGE_SIZE);
       onPage(isLastPage);

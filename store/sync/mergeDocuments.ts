@@ -6,10 +6,24 @@ import { pickFields } from '@/store/records/recordFields';
 import type { AnyRecord, RecordChange } from '@/store/records/recordTypes';
 import type { RootState } from '@/store/types';
 
+export interface ParsedDocument extends Pick<RemoteDocument, 'id' | 'revision'> {
+  /** Null for a tombstone, and `invalid` for a document that fails its schema. */
+  record: AnyRecord | null | 'invalid';
+}
+
 interface MergeResult {
   changes: RecordChange[];
-  /** The revision before the first document that failed its schema, or null if none did. */
+  /** The revision before the first invalid document, or null if there is none. */
   gapRevision: number | null;
+}
+
+export function parseDocument(
+  collection: CollectionName,
+  { id, revision, fields }: RemoteDocument,
+): ParsedDocument {
+  if (fields === null) return { id, revision, record: null };
+  const { data } = COLLECTION_DEFINITIONS[collection].schema.safeParse(fields);
+  return { id, revision, record: data ?? 'invalid' };
 }
 
 /** Each field with a pending change keeps its local value. */
@@ -23,24 +37,21 @@ function mergeRecord(pulledRecord: AnyRecord, entry: OutboxEntry | undefined): A
 export function mergeDocuments(
   state: RootState,
   collection: CollectionName,
-  documents: readonly RemoteDocument[],
+  documents: readonly ParsedDocument[],
 ): MergeResult {
-  const schema = COLLECTION_DEFINITIONS[collection].schema.nullable();
   const latestDocumentById = new Map(documents.map((document) => [document.id, document]));
   const result: MergeResult = { changes: [], gapRevision: null };
 
-  for (const { id, revision, fields } of latestDocumentById.values()) {
+  for (const { id, revision, record } of latestDocumentById.values()) {
     const entry = state.outbox[getOutboxKey({ collection, id })];
     // A pending deletion wins over a pulled edit, and still has to be pushed.
-    if (fields && entry?.record === null) continue;
+    if (record !== null && entry?.record === null) continue;
 
-    const parsed = schema.safeParse(fields);
-    if (parsed.success) {
-      const before = findRecord(state.records[collection], id);
-      const after = parsed.data && mergeRecord(parsed.data, entry);
-      result.changes.push({ collection, id, before, after });
-    } else {
+    if (record === 'invalid') {
       result.gapRevision = Math.min(result.gapRevision ?? Infinity, revision - 1);
+    } else {
+      const before = findRecord(state.records[collection], id);
+      result.changes.push({ collection, id, before, after: record && mergeRecord(record, entry) });
     }
   }
   return result;

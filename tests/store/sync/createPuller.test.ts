@@ -4,6 +4,7 @@ import { PAGE_SIZE } from '@/store/sync/createPuller';
 import { selectHasCompletedFirstPull, selectSyncSummary } from '@/store/sync/syncSelectors';
 import { buildTask } from '@/tests/support/builders/planner';
 import { buildWin } from '@/tests/support/builders/tools';
+import { registerCleanup } from '@/tests/support/cleanup';
 import { createTestServer, launchTestDevice } from '@/tests/support/sync/createTestDevice';
 import { TEST_UID } from '@/tests/support/testDefaults';
 
@@ -79,6 +80,15 @@ describe('a first pull whose second page fails', () => {
     const { device } = await interruptFirstPull();
 
     expect(device.store.getState().syncStatus.firstPullProgress.documentCount).toBe(PAGE_SIZE);
+  });
+
+  it('has validated the first page, so that no single task validates the whole account', async () => {
+    const parseTask = jest.spyOn(taskSchema, 'safeParse');
+    registerCleanup(() => parseTask.mockRestore());
+
+    await interruptFirstPull();
+
+    expect(parseTask).toHaveBeenCalledTimes(PAGE_SIZE);
   });
 
   it('resumes after the first page', async () => {
