@@ -1,3 +1,4 @@
+import { calculateMean } from './calculateMean';
 import type { BurnoutInputs } from './schemas';
 
 export type BurnoutFactor = keyof BurnoutInputs;
@@ -27,23 +28,25 @@ const INPUT_RANGES: Record<BurnoutFactor, { best: number; worst: number }> = {
   sleepHours: { best: 8, worst: 4 },
 };
 
-// In floating point the formula misrounds exact halves such as 69.5, so it is evaluated in
-// integers: inputs in hundredths, and points over a denominator that every range's width divides.
-const INPUT_SCALE = 100;
-const COMMON_RANGE_WIDTH = 20;
+/** Floating-point error can leave an exact half such as 69.5 just below it, where it rounds down. */
+const ROUNDING_TOLERANCE = 1e-11;
 
 /** Averages each input over `inputs`, applies the formula, and rounds halves up. */
 export function calculateBurnoutScore(inputs: BurnoutInputs[]): number {
-  const numerator = BURNOUT_FACTORS.reduce(
-    (sum, factor) => sum + calculatePointsNumerator(inputs, factor),
-    0,
-  );
-  return Math.round(numerator / getPointsDenominator(inputs));
+  const { workload, energy, detachment, sleepHours } = calculateContributions(inputs);
+  return Math.round(workload + energy + detachment + sleepHours + ROUNDING_TOLERANCE);
 }
 
 export function calculateContributions(inputs: BurnoutInputs[]): Contributions {
-  const denominator = getPointsDenominator(inputs);
-  return mapFactors((factor) => calculatePointsNumerator(inputs, factor) / denominator);
+  if (inputs.length === 0) throw new RangeError('inputs must contain at least one element');
+
+  return mapFactors((factor) => {
+    const { best, worst } = INPUT_RANGES[factor];
+    const maxPoints = MAX_CONTRIBUTIONS[factor];
+    const averageInput = calculateMean(inputs.map((input) => input[factor]));
+    const points = (maxPoints * (averageInput - best)) / (worst - best);
+    return Math.min(Math.max(points, 0), maxPoints);
+  });
 }
 
 export function getBurnoutBand(score: number): BurnoutBand {
@@ -60,19 +63,4 @@ export function mapFactors<Value>(
     workload: getValue('workload'),
     detachment: getValue('detachment'),
   };
-}
-
-function calculatePointsNumerator(inputs: BurnoutInputs[], factor: BurnoutFactor): number {
-  const { best, worst } = INPUT_RANGES[factor];
-  const rangeWidth = Math.abs(worst - best);
-  const sumScale = INPUT_SCALE * inputs.length;
-  const scaledSum = inputs.reduce((sum, input) => sum + Math.round(input[factor] * INPUT_SCALE), 0);
-  const distanceFromBest = (scaledSum - best * sumScale) * Math.sign(worst - best);
-  const clampedDistance = Math.min(Math.max(distanceFromBest, 0), rangeWidth * sumScale);
-  return MAX_CONTRIBUTIONS[factor] * clampedDistance * (COMMON_RANGE_WIDTH / rangeWidth);
-}
-
-function getPointsDenominator(inputs: BurnoutInputs[]): number {
-  if (inputs.length === 0) throw new RangeError('inputs must contain at least one element');
-  return COMMON_RANGE_WIDTH * INPUT_SCALE * inputs.length;
 }

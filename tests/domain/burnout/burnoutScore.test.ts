@@ -46,6 +46,18 @@ describe('calculateBurnoutScore', () => {
     ).toBe(70);
   });
 
+  it('rounds down just below a half, whatever the number of decimals in sleepHours', () => {
+    expect(
+      calculateBurnoutScore([{ energy: 3, sleepHours: 6.5001, workload: 9, detachment: 3 }]),
+    ).toBe(69);
+  });
+
+  it('rounds a half up when sleepHours has no finite decimal form', () => {
+    const inputs = { energy: 3, sleepHours: 6 + 40 / 60, workload: 9, detachment: 3 };
+
+    expect(calculateBurnoutScore([inputs, inputs, { ...inputs, energy: 2 }])).toBe(70);
+  });
+
   it('averages the inputs before it clamps the sleep deficit', () => {
     const restedInputs = { energy: 10, workload: 0, detachment: 10 };
 
