@@ -8,15 +8,15 @@ import { selectAiConsent } from '@/store/ai/aiSelectors';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 import { selectHasWellbeingConsent } from '@/store/profile/profileSelectors';
 import { saveRecord } from '@/store/records/recordActions';
-import { selectRecord } from '@/store/records/recordSelectors';
+import { selectRecord, selectVisibleRecord } from '@/store/records/recordSelectors';
 import type { AppThunk } from '@/store/types';
 
 export const diaryAnalysisHandler: AiRequestHandler<'analyseDiary'> = {
-  // Refusing either consent drops the request, and the entry is then filled in by hand.
+  // Refusing either consent or deleting the entry drops the request. Undo does not restore it.
   isAwaitingReply: (state, entryId) =>
     selectHasWellbeingConsent(state) &&
     selectAiConsent(state) !== 'declined' &&
-    selectRecord(state, 'diaryEntries', entryId)?.status === 'pending',
+    selectVisibleRecord(state, 'diaryEntries', entryId)?.status === 'pending',
 
   buildRequest(state, entryId) {
     const entry = selectRecord(state, 'diaryEntries', entryId);

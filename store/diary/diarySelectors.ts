@@ -7,7 +7,7 @@ import { addDays } from '@/domain/time/days';
 import type { Win } from '@/domain/tools/schemas';
 import { selectAiConsent } from '@/store/ai/aiSelectors';
 import { selectIsSubscribed } from '@/store/billing/billingSelectors';
-import { selectRecord, selectRecordsInRange } from '@/store/records/recordSelectors';
+import { selectRecordsInRange, selectVisibleRecord } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
 export type AnalysisAvailability = 'available' | 'lapsed' | 'declined';
@@ -40,10 +40,9 @@ export const selectRecentDiaryEntries = createSelector(
 
 /** The Win records that `entry` created, as they are now. Compare the result with `shallowEqual`. */
 export function selectEntryWins(state: RootState, entry: DiaryEntry): Win[] {
-  return entry.wins.flatMap((_text, index) => {
-    const win = selectRecord(state, 'wins', getDiaryWinId(entry.id, index));
-    return win && !state.hiddenRecords.wins?.includes(win.id) ? [win] : [];
-  });
+  return entry.wins.flatMap(
+    (_text, index) => selectVisibleRecord(state, 'wins', getDiaryWinId(entry.id, index)) ?? [],
+  );
 }
 
 export function selectAnalysisAvailability(state: RootState, now: Date): AnalysisAvailability {

@@ -85,6 +85,15 @@ export function selectRecord<Name extends CollectionName>(
   return id ? (findRecord(state.records[collection], id) as RecordOf<Name> | null) : null;
 }
 
+/** Null while the record is hidden for Undo. */
+export function selectVisibleRecord<Name extends CollectionName>(
+  state: RootState,
+  collection: Name,
+  id: string,
+): RecordOf<Name> | null {
+  return state.hiddenRecords[collection]?.includes(id) ? null : selectRecord(state, collection, id);
+}
+
 export function selectRecordsIncludingHidden<Name extends CollectionName>(
   state: RootState,
   collection: Name,

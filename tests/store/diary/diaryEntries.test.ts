@@ -8,6 +8,7 @@ import { selectDiaryDraft } from '@/store/diary/diarySelectors';
 import { confirmDiary, editDiaryEntry, submitDiary } from '@/store/diary/diaryThunks';
 import { updateDiaryDraft } from '@/store/diary/draftThunks';
 import { setWellbeingConsent } from '@/store/profile/profileThunks';
+import { hideRecord } from '@/store/records/hiddenRecordsSlice';
 import { deleteRecord } from '@/store/records/recordActions';
 import { selectRecord, selectRecords } from '@/store/records/recordSelectors';
 import { buildCareerPlan, buildSkillGap } from '@/tests/support/builders/career';
@@ -85,6 +86,17 @@ describe('submitting a diary', () => {
     submitTranscript(store);
 
     expect(selectAiRequests(store.getState())).toEqual([]);
+  });
+
+  it('sends no diary that the user has deleted, even while Undo is offered', async () => {
+    const { store, services } = await createTestStore();
+    services.network.setOnline(false);
+    store.dispatch(hideRecord('diaryEntries', submitTranscript(store)));
+
+    services.network.setOnline(true);
+    await waitUntil(() => selectAiRequests(store.getState()).length === 0);
+
+    expect(services.ai.calls).toEqual([]);
   });
 
   it('keeps the diaries that two devices wrote for one day', async () => {
