@@ -9,9 +9,9 @@ import { formatHoursInput } from '@/domain/hours/parseHours';
 import { annualHoursSchema, hoursTargetSchema } from '@/domain/hours/schemas';
 import { addDays, getWeekStart } from '@/domain/time/days';
 import { createHoursTextSchema } from '@/hooks/hours/hoursTextSchema';
-import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { type DiscardDialogProps, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { translate } from '@/i18n/translate';
 import { type HoursProgress, selectHoursProgress } from '@/store/hours/hoursSelectors';
@@ -51,7 +51,6 @@ function getRecordedTotal(
 }
 
 export function useHoursTargetEditor(): HoursTargetEditor {
-  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const today = useToday();
@@ -69,15 +68,10 @@ export function useHoursTargetEditor(): HoursTargetEditor {
     plannedLeaveDays: target?.yearStart === initialYearStart ? String(target.plannedLeaveDays) : '',
   });
   const { isDirty, dirtyFields } = useFormState({ control });
-  const guard = useDiscardGuard(isDirty);
+  const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
   const yearStart = useWatch({ control, name: 'yearStart' });
   const openingDay = getOpeningDay(yearStart, today);
   const needsOpeningTotal = openingDay > yearStart;
-
-  function closeEditor(): void {
-    guard.allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   function saveTarget({ annualHours, openingHours, plannedLeaveDays }: TargetFields): void {
     if (needsOpeningTotal && openingHours === null) {
@@ -93,15 +87,8 @@ export function useHoursTargetEditor(): HoursTargetEditor {
       target?.yearStart === yearStart && !dirtyFields.openingHours
         ? { openingDay: target.openingDay, openingHours: target.openingHours }
         : { openingDay, openingHours: needsOpeningTotal ? (openingHours ?? 0) : 0 };
-    dispatch(
-      saveHoursTarget({
-        annualHours,
-        yearStart,
-        plannedLeaveDays: plannedLeaveDays ?? 0,
-        ...opening,
-      }),
-    );
-    closeEditor();
+    const fields = { annualHours, yearStart, plannedLeaveDays: plannedLeaveDays ?? 0, ...opening };
+    commitAndClose(() => dispatch(saveHoursTarget(fields)));
   }
 
   function removeTarget(): void {
@@ -111,15 +98,14 @@ export function useHoursTargetEditor(): HoursTargetEditor {
       actionLabel: translate('common.undo'),
       onAction: () => dispatch(setAnnualHours(target?.annualHours ?? null)),
     });
-    closeEditor();
   }
 
   return {
     hasTarget: progress !== null,
     control,
     lastOpeningDay: needsOpeningTotal ? addDays(openingDay, -1) : null,
-    discardDialogProps: guard.dialogProps,
+    discardDialogProps,
     submitTarget: handleSubmit(saveTarget),
-    removeTarget,
+    removeTarget: () => commitAndClose(removeTarget),
   };
 }

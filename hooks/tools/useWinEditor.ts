@@ -3,16 +3,16 @@ import { type Control, useFormState } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { useToday } from '@/context/ClockContext';
-import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
+import { pickChangedFields } from '@/domain/forms/pickChangedFields';
 import { resolveSkillIds } from '@/domain/promotion/evidence';
 import { titleSchema } from '@/domain/records/fieldSchemas';
 import { winSchema } from '@/domain/tools/schemas';
-import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
-import { type DiscardDialogProps, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
+import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
 import { translate } from '@/i18n/translate';
 import { selectSkillIdMap } from '@/store/promotion/evidenceSelectors';
@@ -41,16 +41,13 @@ interface WinEditor {
 
 export function useWinEditor(): WinEditor {
   const params = useRouteParams<'WinEditor'>();
-  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const deleteWithUndo = useDeleteWithUndo();
   const { showToast } = useToast();
-  const { ids } = useServices();
   const today = useToday();
   const win = useAppSelector((state) => selectRecord(state, 'wins', params?.winId));
   const skillIdMap = useAppSelector(selectSkillIdMap);
-  // Created once, so that a double tap on Save writes one record.
-  const [newWinId] = useState(() => ids.createId());
+  const [initialWin] = useState(win);
 
   const presetSkillIds = params?.skillGapId ? [params.skillGapId] : [];
   const { control, handleSubmit } = useZodForm(winFormSchema, {
@@ -60,43 +57,29 @@ export function useWinEditor(): WinEditor {
     result: win?.result ?? '',
     witness: win?.witness ?? '',
   });
-  const { isDirty, dirtyFields } = useFormState({ control });
-  const guard = useDiscardGuard(isDirty);
-
-  function closeEditor(): void {
-    guard.allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const { isDirty } = useFormState({ control });
+  const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
 
   function saveWin(fields: WinFields): void {
-    if (win) {
-      // Only edited fields are saved, so that a change pulled from another device survives.
-      const editedEntries = Object.entries(fields).filter(
-        ([name]) => dirtyFields[name as keyof WinFields],
-      );
-      dispatch(saveRecord('wins', win.id, Object.fromEntries(editedEntries)));
+    // A win that another device has deleted in the meantime is added again.
+    if (win && initialWin) {
+      dispatch(saveRecord('wins', win.id, pickChangedFields(initialWin, fields)));
     } else {
-      dispatch(addWin({ ...fields, id: newWinId, source: params?.source }));
+      dispatch(addWin({ ...fields, source: params?.source }));
     }
     showToast({ message: translate('tools.winEditor.saved') });
-    closeEditor();
   }
 
   function deleteWin(): void {
-    if (win)
-      deleteWithUndo({
-        collection: 'wins',
-        id: win.id,
-        message: translate('tools.winEditor.deleted'),
-      });
-    closeEditor();
+    const message = translate('tools.winEditor.deleted');
+    if (win) deleteWithUndo({ collection: 'wins', id: win.id, message });
   }
 
   return {
     isNew: win === null,
     control,
-    discardDialogProps: guard.dialogProps,
-    submitWin: handleSubmit(saveWin),
-    deleteWin,
+    discardDialogProps,
+    submitWin: handleSubmit((fields) => commitAndClose(() => saveWin(fields))),
+    deleteWin: () => commitAndClose(deleteWin),
   };
 }

@@ -4,10 +4,9 @@ import { createRecord } from '@/store/records/recordActions';
 import type { AppThunk } from '@/store/types';
 
 /** `id` defaults to a random one, `date` to today and `source` to `user`. */
-export type NewWin = Pick<Win, 'text'> & Partial<Omit<Win, 'createdAt'>>;
+type NewWin = Pick<Win, 'text'> & Partial<Omit<Win, 'createdAt'>>;
 
-/** Returns the id of the win. */
-export function addWin(newWin: NewWin): AppThunk<string> {
+export function addWin(newWin: NewWin): AppThunk {
   return (dispatch, _getState, { clock, ids }) => {
     const win: Win = {
       id: newWin.id ?? ids.createId(),
@@ -20,6 +19,5 @@ export function addWin(newWin: NewWin): AppThunk<string> {
       createdAt: clock.getNow().toISOString(),
     };
     dispatch(createRecord('wins', win));
-    return win.id;
   };
 }
