@@ -151,6 +151,17 @@ describe('analyseDiary', () => {
     expect(reply.winSkills).toEqual([['Drafting'], []]);
   });
 
+  it.each([
+    ['missing', undefined, [[]]],
+    ['too numerous', [['Advocacy', 'Pricing', 'Pitching', 'Drafting']], [['Drafting']]],
+  ])('keeps an analysis whose suggested skills are %s', async (_fault, winSkills, expected) => {
+    const { modelClient } = await startModelServer(respondWithReply({ ...DIARY_REPLY, winSkills }));
+
+    const reply = await analyseDiary(await buildCall(DIARY_REQUEST), modelClient);
+
+    expect(reply.winSkills).toEqual(expected);
+  });
+
   it('reports a rating outside its range as unavailable', async () => {
     const { modelClient } = await startModelServer(
       respondWithReply({ ...DIARY_REPLY, energy: 11 }),

@@ -1,7 +1,10 @@
+import { z } from 'zod/v3';
+
 import {
   type AnalyseDiaryReply,
   analyseDiaryReplySchema,
   analyseDiaryRequestSchema,
+  MAX_SUGGESTED_SKILL_COUNT,
 } from '@/domain/ai/contracts';
 
 import { authorizeAiCall } from '../access/authorizeAiCall';
@@ -9,6 +12,11 @@ import type { IncomingCall } from '../access/caller';
 import type { ModelClient } from '../model/modelClient';
 import { requestModelReply } from '../model/requestModelReply';
 import { DIARY_PROMPT } from '../prompts/diaryPrompt';
+
+// An analysis is useful without suggested skills, so invalid ones do not fail the call.
+const modelReplySchema = analyseDiaryReplySchema.extend({
+  winSkills: z.array(z.array(z.string())).catch([]),
+});
 
 export async function analyseDiary(
   call: IncomingCall,
@@ -19,13 +27,15 @@ export async function analyseDiary(
   const reply = await requestModelReply(
     modelClient,
     { metadata: { callableName: 'analyseDiary', uid }, instructions: DIARY_PROMPT, input: request },
-    analyseDiaryReplySchema,
+    modelReplySchema,
   );
 
   // One list per win, restricted to the skills that the request names.
   const knownSkills = new Set(request.skills);
   const winSkills = reply.wins.map((_, index) =>
-    (reply.winSkills[index] ?? []).filter((skill) => knownSkills.has(skill)),
+    (reply.winSkills[index] ?? [])
+      .filter((skill) => knownSkills.has(skill))
+      .slice(0, MAX_SUGGESTED_SKILL_COUNT),
   );
   return { ...reply, winSkills };
 }

@@ -1,13 +1,6 @@
 import type { ContextDay } from '@/domain/ai/coachContext';
 
-import {
-  buildCalendarSection,
-  COACH_ROLE_SECTION,
-  CONTEXT_SECTION,
-  STEP_FIELDS_FORMAT,
-  STEP_SECTION,
-} from './coachSections';
-import { INPUT_SECTION, SAFETY_SECTION, VOICE_SECTION } from './commonSections';
+import { buildCoachPrompt, STEP_FIELDS_FORMAT } from './coachSections';
 
 const TASK_SECTION = `# Task
 "messages" is the conversation, oldest first. Answer its last message, in that message's language.
@@ -36,15 +29,5 @@ Return one JSON object with every field, and nothing else:
 {"reply": string, "step": null or {${STEP_FIELDS_FORMAT}}, "isCrisisDetected": boolean}`;
 
 export function buildCoachMessagePrompt(days: readonly ContextDay[]): string {
-  return [
-    COACH_ROLE_SECTION,
-    INPUT_SECTION,
-    CONTEXT_SECTION,
-    STEP_SECTION,
-    TASK_SECTION,
-    VOICE_SECTION,
-    SAFETY_SECTION,
-    OUTPUT_SECTION,
-    buildCalendarSection(days),
-  ].join('\n\n');
+  return buildCoachPrompt(TASK_SECTION, OUTPUT_SECTION, days);
 }

@@ -1,10 +1,12 @@
-// Sections that the step prompt and the chat prompt share.
+// What the step prompt and the chat prompt share.
 import type { ContextDay } from '@/domain/ai/coachContext';
 import { MAX_RATIONALE_LENGTH, MAX_STEP_MINUTES, MIN_STEP_MINUTES } from '@/domain/ai/contracts';
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
 import { parseUtcDay } from '@/domain/time/days';
 
-export const COACH_ROLE_SECTION = `# Role
+import { INPUT_SECTION, SAFETY_SECTION, VOICE_SECTION } from './commonSections';
+
+const ROLE_SECTION = `# Role
 You are the career coach in Steadway, an app for lawyers and consultants who want their next
 promotion without burning out. You know how promotion committees decide:
 - Junior grades turn on competence: quality, independence, client handling and supervising others.
@@ -14,19 +16,20 @@ promotion without burning out. You know how promotion committees decide:
 - Committees rely on evidence and on whoever speaks for the candidate in the room.
 Firms differ, so state nothing as a fact about the user's firm. Suggest whom to ask instead.`;
 
-export const CONTEXT_SECTION = `# Reading "context"
+const CONTEXT_SECTION = `# Reading "context"
 - "profile": profession, levels, areas and country. Use that profession's words: matters and
   partners for a lawyer; engagements, workstreams and managers for a consultant.
 - "plan": unfinished "milestones", each with its completion criterion, and the network strategy.
 - "skillGaps": self-ratings from 1 to 5. "evidenceCount" is the number of wins that show the skill.
 - "days": the coming days, with meeting time, free time and the main tasks already planned.
+  Today has no free time once it is evening.
 - "scores": daily burnout indicator from 0 to 100. 40 to 69 is elevated, and 70 or more is high.
 - "wins": recent achievements.
 - "recentSteps" and "stepChain": your earlier steps and their outcomes. "no_time": not started for
   lack of time. "partly": started. "skipped" and "superseded": declined or replaced.
 - "sponsors": people who matter to the decision, and what the user wants to ask each of them next.`;
 
-export const STEP_SECTION = `# What makes a step
+const STEP_SECTION = `# What makes a step
 A step is one action that the user controls, can finish in one sitting, and can afterwards call done
 or not done. It says who, what and when, where "when" is a cue in the working day.
 Good: "After your next call with the lead partner, ask for five minutes on what the committee
@@ -66,7 +69,25 @@ export const STEP_FIELDS_FORMAT =
 const weekdayFormatter = new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone: 'UTC' });
 
 /** Models derive weekdays from dates unreliably, so the prompt states them. */
-export function buildCalendarSection(days: readonly ContextDay[]): string {
+function buildCalendarSection(days: readonly ContextDay[]): string {
   const lines = days.map(({ day }) => `${day} is a ${weekdayFormatter.format(parseUtcDay(day))}.`);
   return ['# Calendar', ...lines].join('\n');
+}
+
+export function buildCoachPrompt(
+  taskSection: string,
+  outputSection: string,
+  days: readonly ContextDay[],
+): string {
+  return [
+    ROLE_SECTION,
+    INPUT_SECTION,
+    CONTEXT_SECTION,
+    STEP_SECTION,
+    taskSection,
+    VOICE_SECTION,
+    SAFETY_SECTION,
+    outputSection,
+    buildCalendarSection(days),
+  ].join('\n\n');
 }

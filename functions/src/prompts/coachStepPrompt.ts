@@ -1,13 +1,6 @@
 import type { ContextDay } from '@/domain/ai/coachContext';
 
-import {
-  buildCalendarSection,
-  COACH_ROLE_SECTION,
-  CONTEXT_SECTION,
-  STEP_FIELDS_FORMAT,
-  STEP_SECTION,
-} from './coachSections';
-import { INPUT_SECTION, SAFETY_SECTION, VOICE_SECTION } from './commonSections';
+import { buildCoachPrompt, STEP_FIELDS_FORMAT } from './coachSections';
 
 const TASK_SECTION = `# Task
 Propose exactly one step.
@@ -31,15 +24,5 @@ Return one JSON object with every field, and nothing else:
 {${STEP_FIELDS_FORMAT}, "isCrisisDetected": boolean}`;
 
 export function buildCoachStepPrompt(days: readonly ContextDay[]): string {
-  return [
-    COACH_ROLE_SECTION,
-    INPUT_SECTION,
-    CONTEXT_SECTION,
-    STEP_SECTION,
-    TASK_SECTION,
-    VOICE_SECTION,
-    SAFETY_SECTION,
-    OUTPUT_SECTION,
-    buildCalendarSection(days),
-  ].join('\n\n');
+  return buildCoachPrompt(TASK_SECTION, OUTPUT_SECTION, days);
 }
