@@ -9,13 +9,14 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { VStack } from '@/components/VStack';
+import { useTimeZone } from '@/context/ClockContext';
 import { useServices } from '@/context/ServicesContext';
 import { translate } from '@/i18n/translate';
 import type { PickerProps } from '@/services/pickers/pickerService';
 import { colors } from '@/theme/colors';
 import { opacities, radii, sizes, spacing } from '@/theme/spacing';
 
-interface PickerFieldProps extends Omit<PickerProps, 'onDismiss'> {
+interface PickerFieldProps extends Omit<PickerProps, 'timeZone' | 'onDismiss'> {
   label: string;
   /** The formatted value, or null while the field is empty. */
   text: string | null;
@@ -36,6 +37,7 @@ export function PickerField({
   ...pickerProps
 }: PickerFieldProps): ReactElement {
   const { presentation, Picker } = useServices().pickers;
+  const timeZone = useTimeZone();
   const [isOpen, setIsOpen] = useState(false);
   const [draftValue, setDraftValue] = useState(value);
   const displayText = text ?? translate('common.notSet');
@@ -90,6 +92,7 @@ export function PickerField({
         <Picker
           {...pickerProps}
           value={draftValue}
+          timeZone={timeZone}
           onChange={commitValue}
           onDismiss={closePicker}
         />
@@ -107,6 +110,7 @@ export function PickerField({
             <Picker
               {...pickerProps}
               value={draftValue}
+              timeZone={timeZone}
               onChange={setDraftValue}
               onDismiss={closePicker}
             />

@@ -5,40 +5,38 @@ import DateTimePicker, {
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import type { PickerMode, PickerProps, PickerService } from '@/services/pickers/pickerService';
+import { getLocalTime, getLogicalDate, getZonedInstant } from '@/domain/time/zonedTime';
+import type { PickerProps, PickerService } from '@/services/pickers/pickerService';
 import { colors } from '@/theme/colors';
+
+// The native pickers take an instant. These complete a day or a time, away from any clock change.
+const REFERENCE_TIME = '12:00';
+const REFERENCE_DAY = '2020-01-01';
 
 type NativeOptions = Pick<
   AndroidNativeProps,
   'mode' | 'timeZoneName' | 'value' | 'minimumDate' | 'maximumDate' | 'onValueChange' | 'onDismiss'
 >;
 
-// The picker runs in UTC, so that neither the device's time zone nor the one that Hermes cached
-// at launch can shift the chosen day or time.
-function parseValue(mode: PickerMode, value: string): Date {
-  return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
-}
-
-function formatValue(mode: PickerMode, date: Date): string {
-  const timestamp = date.toISOString();
-  return mode === 'date' ? timestamp.slice(0, 10) : timestamp.slice(11, 16);
-}
-
 function buildNativeOptions({
   mode,
   value,
   minDay,
   maxDay,
+  timeZone,
   onChange,
   onDismiss,
 }: PickerProps): NativeOptions {
+  const parseDay = (day: string): Date => getZonedInstant(day, REFERENCE_TIME, timeZone);
+  const formatInstant = mode === 'date' ? getLogicalDate : getLocalTime;
+
   return {
     mode,
-    timeZoneName: 'UTC',
-    value: parseValue(mode, value),
-    minimumDate: minDay === undefined ? undefined : parseValue('date', minDay),
-    maximumDate: maxDay === undefined ? undefined : parseValue('date', maxDay),
-    onValueChange: (_event, date) => onChange(formatValue(mode, date)),
+    timeZoneName: timeZone,
+    value: mode === 'date' ? parseDay(value) : getZonedInstant(REFERENCE_DAY, value, timeZone),
+    minimumDate: minDay === undefined ? undefined : parseDay(minDay),
+    maximumDate: maxDay === undefined ? undefined : parseDay(maxDay),
+    onValueChange: (_event, instant) => onChange(formatInstant(instant, timeZone)),
     onDismiss,
   };
 }

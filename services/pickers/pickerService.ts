@@ -8,6 +8,8 @@ export interface PickerProps {
   value: string;
   minDay?: string;
   maxDay?: string;
+  /** The device's zone, in which Android's calendar always reads `minDay` and `maxDay`. */
+  timeZone: string;
   /** A dialog calls this once, on confirmation. An inline picker calls it on every change. */
   onChange: (value: string) => void;
   /** Called when a dialog is cancelled. */

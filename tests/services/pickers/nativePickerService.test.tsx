@@ -16,23 +16,50 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const { Picker } = createNativePickerService();
 
-it('opens at the given day in UTC', () => {
-  render(<Picker mode="date" value="2027-03-11" onChange={jest.fn()} onDismiss={jest.fn()} />);
+const TIME_ZONE = 'Pacific/Auckland';
 
-  expect(mockShowPicker).toHaveBeenLastCalledWith(
-    expect.objectContaining({ timeZoneName: 'UTC', value: new Date('2027-03-11T12:00:00Z') }),
-  );
-});
+it.each([
+  { mode: 'date', value: '2027-03-11', expectedInstant: '2027-03-11T12:00+13:00' },
+  { mode: 'time', value: '09:30', expectedInstant: '2020-01-01T09:30+13:00' },
+] as const)(
+  "opens at the given $mode in the device's time zone",
+  ({ mode, value, expectedInstant }) => {
+    render(
+      <Picker
+        mode={mode}
+        value={value}
+        timeZone={TIME_ZONE}
+        onChange={jest.fn()}
+        onDismiss={jest.fn()}
+      />,
+    );
+
+    expect(mockShowPicker).toHaveBeenLastCalledWith(
+      expect.objectContaining({ timeZoneName: TIME_ZONE, value: new Date(expectedInstant) }),
+    );
+  },
+);
 
 it.each([
   { mode: 'date', value: '2027-03-01', expectedValue: '2027-03-11' },
-  { mode: 'time', value: '09:00', expectedValue: '23:30' },
-] as const)('reports the chosen $mode as a UTC string', ({ mode, value, expectedValue }) => {
-  const onChange = jest.fn();
-  render(<Picker mode={mode} value={value} onChange={onChange} onDismiss={jest.fn()} />);
-  const [{ onValueChange }] = mockShowPicker.mock.lastCall;
+  { mode: 'time', value: '09:00', expectedValue: '12:00' },
+] as const)(
+  "reports the chosen $mode in the device's time zone",
+  ({ mode, value, expectedValue }) => {
+    const onChange = jest.fn();
+    render(
+      <Picker
+        mode={mode}
+        value={value}
+        timeZone={TIME_ZONE}
+        onChange={onChange}
+        onDismiss={jest.fn()}
+      />,
+    );
+    const [{ onValueChange }] = mockShowPicker.mock.lastCall;
 
-  onValueChange({}, new Date('2027-03-11T23:30:00Z'));
+    onValueChange({}, new Date('2027-03-11T12:00+13:00'));
 
-  expect(onChange).toHaveBeenCalledWith(expectedValue);
-});
+    expect(onChange).toHaveBeenCalledWith(expectedValue);
+  },
+);
