@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { Toast } from '@/components/Toast';
+import { useServices } from '@/context/ServicesContext';
 import { useCurrentToast, useToast } from '@/context/ToastContext';
 
 export const TOAST_DURATION_MS = 4000;
@@ -10,6 +11,7 @@ export const ACTION_TOAST_DURATION_MS = 8000;
 
 /** Draws the current toast and closes it after a timeout. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement | null {
+  const { appState } = useServices();
   const toast = useCurrentToast();
   const { closeToast, runToastAction } = useToast();
 
@@ -21,6 +23,15 @@ export function ToastHost(): ReactElement | null {
     const timer = setTimeout(closeToast, durationMs);
     return () => clearTimeout(timer);
   }, [toast, closeToast]);
+
+  // Outside the foreground the timer is suspended, and the process can end before `onClose` runs.
+  useEffect(
+    () =>
+      appState.subscribe((status) => {
+        if (status !== 'active') closeToast();
+      }),
+    [appState, closeToast],
+  );
 
   if (toast === null) {
     return null;

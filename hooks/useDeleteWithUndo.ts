@@ -1,6 +1,7 @@
 import { useToast } from '@/context/ToastContext';
 import type { CollectionName } from '@/domain/records/collections';
 import { translate } from '@/i18n/translate';
+import { flushStorage } from '@/store/persistence/persistenceThunks';
 import { hideRecord, unhideRecord } from '@/store/records/hiddenRecordsSlice';
 import { deleteRecord } from '@/store/records/recordActions';
 import type { AppThunk } from '@/store/types';
@@ -29,6 +30,8 @@ export function useDeleteWithUndo(): (request: DeletionRequest) => void {
       onClose: () => {
         if (deleteThunk) dispatch(deleteThunk);
         else dispatch(deleteRecord(collection, id));
+        // The toast also closes in the background, where the persistence timer does not run.
+        void dispatch(flushStorage());
       },
     });
   };

@@ -2,16 +2,22 @@ import { act, fireEvent, renderHook, screen } from '@testing-library/react-nativ
 import type { PropsWithChildren } from 'react';
 
 import { ACTION_TOAST_DURATION_MS, TOAST_DURATION_MS, ToastHost } from '@/components/ToastHost';
+import { ServicesContext } from '@/context/ServicesContext';
 import { ToastProvider, useToast } from '@/context/ToastContext';
+import { createTestServices } from '@/tests/support/createTestServices';
 
 jest.useFakeTimers();
 
+const services = createTestServices();
+
 function Wrapper({ children }: PropsWithChildren) {
   return (
-    <ToastProvider>
-      {children}
-      <ToastHost />
-    </ToastProvider>
+    <ServicesContext value={services}>
+      <ToastProvider>
+        {children}
+        <ToastHost />
+      </ToastProvider>
+    </ServicesContext>
   );
 }
 
@@ -42,6 +48,14 @@ it('calls onClose when another toast replaces it', () => {
   const { onClose, showToast } = showUndoToast();
 
   act(() => showToast({ message: 'Saved' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it.each(['inactive', 'background'] as const)('calls onClose when the app becomes %s', (status) => {
+  const { onClose } = showUndoToast();
+
+  act(() => services.appState.setStatus(status));
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
