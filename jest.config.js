@@ -36,6 +36,13 @@ function definePhoneProject(displayName, platform, options) {
     ...sharedOptions,
     displayName,
     preset: `jest-expo/${platform}`,
+    // The preset's own transform, with the React Compiler enabled as it is in the app.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFiles: ['<rootDir>/tests/support/jest/mockLocalization.ts'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpPhone.ts'],
     ...options,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectProfile } from '@/store/profile/profileSelectors';
+import { pressControl } from '@/tests/support/onboardingActions';
 import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
 
 async function openSetting(rowTitle: string) {
@@ -9,15 +10,15 @@ async function openSetting(rowTitle: string) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: rowTitle })));
 }
 
-function submitCapacity(text: string) {
+async function submitCapacity(text: string) {
   fireEvent.changeText(screen.getByLabelText('Hours a day'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('button', 'Save');
 }
 
 it('shows a saved capacity in Settings', async () => {
   await openSetting('Working day');
 
-  submitCapacity('7,5');
+  await submitCapacity('7,5');
 
   expect(await screen.findByText(/7 h 30 min a day/)).toBeOnTheScreen();
 });
@@ -25,7 +26,7 @@ it('shows a saved capacity in Settings', async () => {
 it('names the valid range for a capacity outside it', async () => {
   await openSetting('Working day');
 
-  submitCapacity('23');
+  await submitCapacity('23');
 
   expect(await screen.findByText('Enter between 1 h and 20 h.')).toBeOnTheScreen();
 });
@@ -38,7 +39,7 @@ it("replaces the lawyer's fields and levels when the profession changes", async 
   fireEvent.press(screen.getByLabelText('Strategy'));
   fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
   fireEvent.press(await screen.findByLabelText('Manager'));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('button', 'Save');
   await screen.findByText('Consultant · Strategy');
 
   expect(selectProfile(getStore().getState())).toMatchObject({

@@ -5,6 +5,7 @@ import { selectRecords } from '@/store/records/recordSelectors';
 import { buildSponsor } from '@/tests/support/builders/sponsors';
 import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
 import { TEST_TODAY } from '@/tests/support/testDefaults';
+import { flushPromises } from '@/tests/support/waitUntil';
 
 async function renderOverdueSponsor() {
   const sponsor = buildSponsor({ name: 'Odalys Brandt', lastContactOn: addDays(TEST_TODAY, -45) });
@@ -21,6 +22,7 @@ it('creates one person after a double tap on Save', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Decision-maker' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await act(flushPromises);
   await screen.findByText('Priya Raman');
 
   expect(selectRecords(getStore().getState(), 'sponsors')).toMatchObject([

@@ -1,4 +1,8 @@
+import { setMaxListeners } from 'node:events';
+
 import { configure } from '@testing-library/react-native';
+
+import { isLibraryTimerWarning } from './isLibraryTimerWarning';
 
 // Each library's own published mock replaces its native module.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -13,5 +17,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// App keeps the splash screen until the icon font has loaded, so the tests start from there.
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: jest.fn(() => [true, null]) }));
+
+const logError = console.error;
+console.error = (...values) => {
+  if (!isLibraryTimerWarning(values)) logError(...values);
+};
+
+// A pull adds one abort listener per collection, and Node warns above 10.
+setMaxListeners(50);
 
 configure({ asyncUtilTimeout: 20_000 });
