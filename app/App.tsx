@@ -1,3 +1,4 @@
+import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import {
   type PropsWithChildren,
@@ -8,6 +9,7 @@ import {
 } from 'react';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { ICON_FONT } from '@/components/Icon';
 import { UiProvider } from '@/components/UiProvider';
 import { ClockProvider } from '@/context/ClockContext';
 import { ServicesContext } from '@/context/ServicesContext';
@@ -25,12 +27,14 @@ export function App({
 }: PropsWithChildren<{ services: Services }>): ReactElement {
   const [manager] = useState(() => createSessionManager(services));
   const session = useSyncExternalStore(manager.subscribe, manager.getSession);
-  const isRestored = session.status !== 'restoring';
+  // An icon is empty until its font has loaded, so the splash screen waits for that too.
+  const [isIconFontLoaded, iconFontError] = useFonts(ICON_FONT);
+  const isReady = session.status !== 'restoring' && (isIconFontLoaded || iconFontError !== null);
 
   useEffect(() => manager.start(), [manager]);
   useEffect(() => {
-    if (isRestored) hideSplashScreen();
-  }, [isRestored]);
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
 
   const sessionValue: SessionContextValue = {
     isDemo: session.status === 'demo',

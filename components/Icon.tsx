@@ -5,6 +5,8 @@ import { colors, type ColorName } from '@/theme/colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+export const ICON_FONT = Ionicons.font;
+
 interface IconProps {
   name: IconName;
   size?: number;

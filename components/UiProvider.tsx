@@ -13,7 +13,8 @@ import { gluestackConfig } from '@/theme/gluestackConfig';
 export function UiProvider({ children }: { children: ReactNode }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
-      <KeyboardProvider>
+      {/* Preloading can flash the iOS keyboard over the splash screen. */}
+      <KeyboardProvider preload={false}>
         <GluestackUIProvider config={gluestackConfig} colorMode="dark">
           <StatusBar style="light" />
           <OverlayQueueProvider>{children}</OverlayQueueProvider>

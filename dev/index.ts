@@ -11,8 +11,8 @@ import { createBackendServices } from '@/services/backendServices';
 import { createDeviceServices } from '@/services/deviceServices';
 import { createFirebaseClients } from '@/services/firebase/firebaseClients';
 import type { Services } from '@/services/services';
-import { fontAssets } from '@/theme/fonts';
 
+import { BROWSER_FONTS } from './browserFonts';
 import { createBrowserServices } from './browserServices';
 import { DevApp } from './DevApp';
 import { DEV_APP_CONFIG } from './devAppConfig';
@@ -23,8 +23,7 @@ import { createDevControls } from './panel/devControls';
 
 const isBrowser = Platform.OS === 'web';
 
-// A phone build embeds the fonts.
-if (isBrowser) void loadFonts(fontAssets);
+if (isBrowser) void loadFonts(BROWSER_FONTS);
 
 const clients = createFirebaseClients(
   initializeApp(EMULATOR_OPTIONS),

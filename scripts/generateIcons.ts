@@ -1,4 +1,4 @@
-// Renders the brand mark into assets/. Usage: npx tsx scripts/generateIcons.ts
+// Renders the brand mark into assets/. Usage: npm run generate:icons
 import { execFileSync } from 'node:child_process';
 
 import { chromium } from '@playwright/test';
