@@ -6,10 +6,11 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DemoBanner } from '@/components/DemoBanner';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ScreenHeader';
+import { PageSheetContext } from '@/context/PageSheetContext';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -49,15 +50,25 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // Defined only inside the tab navigator, whose bar already covers the bottom inset.
   const tabBarHeight = use(BottomTabBarHeightContext);
+  const isPageSheet = use(PageSheetContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
+  const topInset = isPageSheet ? spacing.sm : insets.top;
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const sidePadding = { paddingHorizontal: spacing[sideMargin] };
 
   return (
-    <SafeAreaView
-      edges={['top', 'left', 'right']}
-      style={[styles.page, { paddingBottom: bottomInset }]}
+    // A SafeAreaView would apply its insets one frame after the screen appears.
+    <View
+      style={[
+        styles.page,
+        {
+          paddingTop: topInset,
+          paddingRight: insets.right,
+          paddingBottom: bottomInset,
+          paddingLeft: insets.left,
+        },
+      ]}
     >
       <DemoBanner />
       <ScreenHeader {...headerProps} sideMargin={sideMargin} />
@@ -90,7 +101,7 @@ export function Screen({
           {footer ? <View style={[styles.footer, sidePadding]}>{footer}</View> : null}
         </KeyboardAvoidingView>
       )}
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { IconButton } from '@/components/IconButton';
 import { VStack } from '@/components/VStack';
+import { PageSheetContext } from '@/context/PageSheetContext';
 import { translate } from '@/i18n/translate';
 import { sizes, spacing } from '@/theme/spacing';
 
@@ -30,6 +31,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement | null {
   // Undefined outside a navigator, where `useNavigation` would throw.
   const navigation = use(NavigationContext);
+  const backIcon = use(PageSheetContext) ? 'chevron-down' : 'chevron-back';
 
   if (title === undefined && leading === undefined && actions === undefined) {
     return null;
@@ -38,7 +40,7 @@ export function ScreenHeader({
     <HStack gap="sm" style={[styles.header, { paddingHorizontal: spacing[sideMargin] }]}>
       {leading && (
         <IconButton
-          icon={leading === 'back' ? 'chevron-back' : 'close'}
+          icon={leading === 'back' ? backIcon : 'close'}
           variant="filled"
           accessibilityLabel={translate(`common.${leading}`)}
           onPress={onLeadingPress ?? (() => navigation?.goBack())}

@@ -3,11 +3,13 @@ import { Platform } from 'react-native';
 
 import { useRequiredContext } from '@/context/useRequiredContext';
 
-const IOS_DISMISSAL_DURATION_MS = 400;
+const IOS_DISMISSAL_DURATION_MS = { overlay: 400, screen: 700 };
+
+type DismissalKind = keyof typeof IOS_DISMISSAL_DURATION_MS;
 
 /** iOS ignores a request to present or dismiss a view controller while another is fading out. */
 interface OverlayQueue {
-  startDismissal: () => void;
+  startDismissal: (kind: DismissalKind) => void;
   /** Runs `callback` as soon as no dismissal is in progress. Returns a function that cancels it. */
   runAfterDismissal: (callback: () => void) => () => void;
   cancelAll: () => void;
@@ -29,10 +31,10 @@ function createOverlayQueue(): OverlayQueue {
     callbacks.forEach((callback) => callback());
   }
 
-  function startDismissal(): void {
+  function startDismissal(kind: DismissalKind): void {
     if (Platform.OS === 'ios') {
       clearTimeout(dismissalTimer);
-      dismissalTimer = setTimeout(finishDismissal, IOS_DISMISSAL_DURATION_MS);
+      dismissalTimer = setTimeout(finishDismissal, IOS_DISMISSAL_DURATION_MS[kind]);
     }
   }
 

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 
 import { useOverlayQueue } from '@/context/OverlayQueueContext';
 
@@ -8,6 +9,8 @@ import { useOverlayQueue } from '@/context/OverlayQueueContext';
  */
 export function useOverlayVisibility(isOpen: boolean, onClosed?: () => void): boolean {
   const queue = useOverlayQueue();
+  // Undefined outside a navigator.
+  const navigation = use(NavigationContext);
   const [canPresent, setCanPresent] = useState(false);
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
@@ -19,10 +22,29 @@ export function useOverlayVisibility(isOpen: boolean, onClosed?: () => void): bo
     return () => {
       cancelPresentation();
       setCanPresent(false);
-      queue.startDismissal();
+      queue.startDismissal('overlay');
       queue.runAfterDismissal(() => notifyClosed());
     };
   }, [isOpen, queue]);
+
+  // A notification can open another screen. Android would keep the overlay above that screen, and
+  // iOS would dismiss it without telling React, so it is unmounted until its own screen returns.
+  useEffect(() => {
+    if (!isOpen || navigation === undefined) {
+      return undefined;
+    }
+    let cancelPresentation: (() => void) | undefined;
+    const unsubscribeFromBlur = navigation.addListener('blur', () => setCanPresent(false));
+    const unsubscribeFromFocus = navigation.addListener('focus', () => {
+      queue.startDismissal('screen');
+      cancelPresentation = queue.runAfterDismissal(() => setCanPresent(navigation.isFocused()));
+    });
+    return () => {
+      unsubscribeFromBlur();
+      unsubscribeFromFocus();
+      cancelPresentation?.();
+    };
+  }, [isOpen, navigation, queue]);
 
   return isOpen && canPresent;
 }

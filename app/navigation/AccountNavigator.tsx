@@ -15,5 +15,5 @@ function selectAccountStage(state: RootState): keyof typeof ROUTES_BY_STAGE {
 
 export function AccountNavigator(): ReactElement {
   const stage = useAppSelector(selectAccountStage);
-  return <StackNavigator key={stage} routes={ROUTES_BY_STAGE[stage]} />;
+  return <StackNavigator navigationKey={stage} routes={ROUTES_BY_STAGE[stage]} />;
 }

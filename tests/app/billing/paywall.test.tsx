@@ -14,6 +14,15 @@ describe('for a user who never subscribed', () => {
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   });
 
+  it('confirms the purchase on Home', async () => {
+    await renderApp({ subscription: 'none' });
+
+    await pressControl('button', 'Subscribe');
+    await screen.findByLabelText('Home');
+
+    expect(screen.getByText(/You are subscribed/)).toBeOnTheScreen();
+  });
+
   it('buys the selected term', async () => {
     await renderApp({ subscription: 'none' });
 
