@@ -52,7 +52,7 @@ export function ConfirmDialog({
   }
   return (
     <AlertDialog isOpen useRNModal onClose={onClose}>
-      <AlertDialogBackdrop />
+      <AlertDialogBackdrop aria-hidden />
       <AlertDialogContent>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <VStack gap="xs">

@@ -1,12 +1,14 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { formatNumber } from '@/i18n/format';
 import { colors } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/spacing';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LabeledSliderProps {
   label: string;
@@ -34,6 +36,11 @@ export function LabeledSlider({
 }: LabeledSliderProps): ReactElement {
   const reading = valueText ?? formatNumber(value);
 
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'increment') onChange(Math.min(value + step, max));
+    if (nativeEvent.actionName === 'decrement') onChange(Math.max(value - step, min));
+  }
+
   return (
     <View>
       <HStack>
@@ -44,21 +51,31 @@ export function LabeledSlider({
           {reading}
         </AppText>
       </HStack>
-      <Slider
+      {/* The native iOS slider receives no label, and VoiceOver reads its value as a percentage.
+          `role="slider"` would not set the adjustable trait on iOS. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         aria-label={label}
-        accessibilityLabel={label}
-        accessibilityValue={{ text: reading }}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        tapToSeek
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.disabled}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
-      />
+        aria-valuetext={reading}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={styles.target}
+      >
+        <Slider
+          importantForAccessibility="no-hide-descendants"
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.disabled}
+          thumbTintColor={colors.accent}
+          style={styles.slider}
+        />
+      </View>
       <HStack align="flex-start">
         <AppText variant="caption" flex>
           {minLabel}
@@ -73,5 +90,6 @@ export function LabeledSlider({
 
 const styles = StyleSheet.create({
   // The touch target overlaps the labels, so that four sliders fit a 640-point screen.
-  slider: { height: sizes.touchTarget, marginVertical: -spacing.xxs, zIndex: 1 },
+  target: { marginVertical: -spacing.xxs, zIndex: 1 },
+  slider: { height: sizes.touchTarget },
 });

@@ -35,6 +35,7 @@ export function SectionHeader({
           <TextLink
             label={actionLabel}
             icon={actionIcon}
+            isRightAligned
             accessibilityLabel={actionAccessibilityLabel}
             onPress={onAction}
           />

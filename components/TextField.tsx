@@ -1,6 +1,6 @@
 import { Input, InputField } from '@gluestack-ui/themed';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { Field } from '@/components/Field';
 import { Icon, type IconName } from '@/components/Icon';
@@ -9,6 +9,8 @@ import { spacing } from '@/theme/spacing';
 import { fontFamilies } from '@/theme/typography';
 
 const LINE_HEIGHT = 22;
+// iOS draws the caret in this colour and lightens it for a selection. Android uses it unchanged.
+const SELECTION_COLOR = Platform.OS === 'ios' ? colors.accent : colors.accentBorder;
 
 // Gluestack declares the ref as the input's props, but forwards the TextInput instance.
 const TypedInputField = InputField as unknown as ComponentType<
@@ -67,6 +69,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          selectionHandleColor={colors.accent}
           style={[styles.input, inputProps.multiline && [styles.multiline, heightRange]]}
           {...inputProps}
         />

@@ -12,6 +12,7 @@ interface TextLinkProps {
   icon?: IconName;
   color?: ColorName;
   isCentered?: boolean;
+  isRightAligned?: boolean;
   /** Use `link` only for a destination outside the app. */
   role?: 'button' | 'link';
   accessibilityLabel?: string;
@@ -23,6 +24,7 @@ export function TextLink({
   icon,
   color = 'accent',
   isCentered = false,
+  isRightAligned = false,
   role = 'button',
   accessibilityLabel,
 }: TextLinkProps): ReactElement {
@@ -34,6 +36,7 @@ export function TextLink({
       style={({ pressed }) => [
         styles.link,
         isCentered && styles.centered,
+        isRightAligned && styles.rightAligned,
         pressed && styles.pressed,
       ]}
     >
@@ -52,8 +55,10 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   centered: { justifyContent: 'center' },
+  rightAligned: { justifyContent: 'flex-end' },
   pressed: { opacity: opacities.pressed },
   label: { flexShrink: 1 },
 });

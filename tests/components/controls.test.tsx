@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { LabeledSlider } from '@/components/LabeledSlider';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RatingInput } from '@/components/RatingInput';
 import { SwitchRow } from '@/components/SwitchRow';

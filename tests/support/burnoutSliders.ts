@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BURNOUT_FACTORS } from '@/domain/burnout/burnoutScore';
 import type { BurnoutInputs } from '@/domain/burnout/schemas';
@@ -6,7 +7,7 @@ import { translate } from '@/i18n/translate';
 
 export async function setBurnoutSliders(inputs: BurnoutInputs) {
   for (const factor of BURNOUT_FACTORS) {
-    const slider = await screen.findByLabelText(translate(`burnout.factors.${factor}.question`));
-    fireEvent(slider, 'valueChange', inputs[factor]);
+    const control = await screen.findByLabelText(translate(`burnout.factors.${factor}.question`));
+    fireEvent(within(control).UNSAFE_getByType(Slider), 'valueChange', inputs[factor]);
   }
 }
