@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
@@ -22,15 +22,9 @@ export function SkillGapRow({ skillGap, onPress }: SkillGapRowProps): ReactEleme
   const { skill, current, required, isSelfRated } = skillGap;
   const gapSize = calculateGapSize(skillGap);
   const currentLabel = translate(isSelfRated ? 'career.skills.current' : 'career.skills.typical');
-
-  return (
-    <Pressable
-      role={onPress ? 'button' : undefined}
-      aria-label={skill}
-      aria-valuetext={translate('career.skills.ratings', { currentLabel, current, required })}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && onPress && styles.pressed]}
-    >
+  const ratingsText = translate('career.skills.ratings', { currentLabel, current, required });
+  const content = (
+    <>
       <HStack>
         <AppText variant="bodyStrong" flex>
           {skill}
@@ -44,6 +38,25 @@ export function SkillGapRow({ skillGap, onPress }: SkillGapRowProps): ReactEleme
       </HStack>
       <RatingBar label={currentLabel} rating={current} color="accent" />
       <RatingBar label={translate('career.skills.required')} rating={required} color="textMuted" />
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View accessible aria-label={skill} aria-valuetext={ratingsText} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={skill}
+      aria-valuetext={ratingsText}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
     </Pressable>
   );
 }
