@@ -79,6 +79,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    ['./plugins/withAndroidAccentColor', { color: ACCENT_COLOR }],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
     [
       'expo-font',
@@ -120,7 +121,8 @@ const config: ExpoConfig = {
         faceIDPermission: 'Steadway uses Face ID to unlock the app when you turn on the app lock.',
       },
     ],
-    'expo-localization',
+    // The interface is English only, and Android would mirror it under a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -19,6 +19,7 @@ interface IntrospectedConfig extends ExpoConfig {
       ios: { infoPlist: Record<string, unknown> };
       android: {
         gradleProperties: unknown[];
+        strings: { resources: { string: unknown[] } };
         manifest: { manifest: Record<'uses-permission' | 'application', ManifestElement[]> };
       };
     };
@@ -53,6 +54,13 @@ const config = introspectConfig();
 const { android, ios } = config._internal.modResults;
 
 describe('Android release', () => {
+  it('keeps the layout left to right', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
+  });
+
   it('requests only the permissions that a feature needs', () => {
     const permissionNames = android.manifest.manifest['uses-permission']
       .filter(({ $ }) => $['tools:node'] !== 'remove')
