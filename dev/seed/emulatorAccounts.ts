@@ -38,10 +38,11 @@ export function createEmulatorClients(): FirebaseClients {
   return clients;
 }
 
-async function uploadRecords(
+export async function uploadRecords(
   clients: FirebaseClients,
   uid: string,
   records: RecordsByCollection,
+  batchRecordCount = MAX_BATCH_RECORD_COUNT,
 ): Promise<void> {
   const remoteRecords = createFirestoreRecordService(clients);
   const writes = COLLECTION_NAMES.flatMap((collection) =>
@@ -51,7 +52,7 @@ async function uploadRecords(
     const result = await remoteRecords.commitBatch(
       uid,
       revision,
-      writes.splice(0, MAX_BATCH_RECORD_COUNT),
+      writes.splice(0, batchRecordCount),
     );
     if (result !== 'committed')
       throw new Error(`Seed batch with revision ${revision} was ${result}`);

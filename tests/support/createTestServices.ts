@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { DEV_APP_CONFIG } from '@/dev/devAppConfig';
 import { createFakeAccountService } from '@/dev/fakes/fakeAccountService';
 import { createFakeAiService } from '@/dev/fakes/fakeAiService';
@@ -18,11 +20,15 @@ import { createFakeRemoteRecordService } from '@/dev/fakes/fakeRemoteRecordServi
 import { createFakeSharingService } from '@/dev/fakes/fakeSharingService';
 import { createFakeSpeechService } from '@/dev/fakes/fakeSpeechService';
 import { createFakeStorageService } from '@/dev/fakes/fakeStorageService';
+import { COLLECTION_NAMES } from '@/domain/records/collections';
 import type { PickerService } from '@/services/pickers/pickerService';
 import type { RecordsByCollection } from '@/store/records/recordTypes';
 
 import { buildLawyerProfile } from './builders/profile';
 import { TEST_NOW, TEST_TIME_ZONE, TEST_UID } from './testDefaults';
+
+// A pull holds one abort listener per collection that it downloads. Node warns above 10 by default.
+setMaxListeners(COLLECTION_NAMES.length);
 
 export interface TestOptions {
   /** The account's records on the server. `profiles` defaults to one lawyer profile. */
@@ -40,7 +46,7 @@ export function addDefaultProfile(records: RecordsByCollection = {}): RecordsByC
 }
 
 /** One phone and one back end, both in memory. */
-export function createTestServices({
+export function createFakeServices({
   records,
   now = TEST_NOW,
   timeZone = TEST_TIME_ZONE,
@@ -62,12 +68,9 @@ export function createTestServices({
     calendar: createFakeCalendarService(),
     clock,
     config: DEV_APP_CONFIG,
-    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    haptics: { playSelection: () => {}, playSuccess: () => {} },
     ids: createFakeIdService(),
-    links: {
-      openUrl: jest.fn(async (_url: string) => {}),
-      openSystemSettings: jest.fn(async () => {}),
-    },
+    links: { openUrl: async () => {}, openSystemSettings: async () => {} },
     network: createFakeNetworkService(),
     notifications: createFakeNotificationService(),
     pickers,
@@ -75,5 +78,17 @@ export function createTestServices({
     sharing: createFakeSharingService(),
     speech: createFakeSpeechService(),
     storage: createFakeStorageService(),
+  };
+}
+
+/** `createFakeServices`, with spies on the services that keep no state. */
+export function createTestServices(options: TestOptions = {}) {
+  return {
+    ...createFakeServices(options),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    links: {
+      openUrl: jest.fn(async (_url: string) => {}),
+      openSystemSettings: jest.fn(async () => {}),
+    },
   };
 }
