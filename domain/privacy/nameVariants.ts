@@ -3,6 +3,7 @@ import {
   COMPANY_SUFFIXES,
   CONJOINED_SUFFIXES,
   CONJUNCTIONS,
+  LEADING_LEGAL_FORMS,
   UNSPACED_LEGAL_FORM_PATTERN,
 } from './wordLists';
 
@@ -67,10 +68,14 @@ function listSuffixForms(tokens: readonly Token[]): (readonly Token[])[] {
   return shorterForm ? [tokens, ...listSuffixForms(shorterForm)] : [tokens];
 }
 
-function listArticleForms(tokens: readonly Token[]): (readonly Token[])[] {
-  if (tokens[0]?.key !== 'the') return [tokens];
+/** The name, and its form without a leading article or legal form. */
+function listPrefixForms(tokens: readonly Token[]): (readonly Token[])[] {
+  const firstKey = tokens[0]?.key ?? '';
   // Removing the suffix of "The Limited" leaves only the article.
-  return tokens.length === 1 ? [] : [tokens, tokens.slice(1)];
+  if (firstKey === 'the') return tokens.length === 1 ? [] : [tokens, tokens.slice(1)];
+
+  const hasLegalForm = LEADING_LEGAL_FORMS.has(firstKey) && tokens[1]?.separator !== 'none';
+  return hasLegalForm ? [tokens, tokens.slice(1)] : [tokens];
 }
 
 function listConjunctionForms(tokens: readonly Token[]): (readonly Token[])[] {
@@ -92,7 +97,7 @@ function listConjunctionForms(tokens: readonly Token[]): (readonly Token[])[] {
 export function listNameVariants(name: string): NameVariant[] {
   return listSources(name.trim()).flatMap((source) =>
     listSuffixForms(tokenizeText(source))
-      .flatMap(listArticleForms)
+      .flatMap(listPrefixForms)
       .flatMap(listConjunctionForms)
       .filter((tokens) => tokens.length > 0)
       .map((tokens) => ({ source, tokens })),

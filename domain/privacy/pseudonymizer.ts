@@ -1,15 +1,7 @@
-import { findNameMatches } from './nameMatcher';
+import { findCodeNameMatches } from './codeNameMatcher';
+import { findNameMatches, type NameMatch } from './nameMatcher';
 import type { ProtectedName } from './protectedName';
-import { FUNCTION_WORDS } from './wordLists';
-
-const CASED_LETTER_PATTERN = /[\p{Lu}\p{Ll}]/u;
-// Models also write the hyphen as U+2010 to U+2013 or as a minus sign.
-const CODE_NAME_PATTERN = /(client|person)([-\u2010-\u2013\u2212])([a-z]{1,4})(?![a-z])/gi;
-const EN_DASH = '\u2013';
-
-function isCasedLetter(character: string | undefined): boolean {
-  return character !== undefined && character !== ' ' && CASED_LETTER_PATTERN.test(character);
-}
+import { isCasedLetter } from './textSpans';
 
 /** Joins with a space where letters would touch: "Client-A" plus "B" must not read "Client-AB". */
 function joinSegments(segments: readonly string[]): string {
@@ -23,38 +15,28 @@ function joinSegments(segments: readonly string[]): string {
     .join('');
 }
 
-/** Replaces every mention of a listed name with its code name. docs/privacy.md has the rules. */
-export function pseudonymizeText(text: string, clients: readonly ProtectedName[]): string {
+function replaceMatches(
+  text: string,
+  matches: readonly NameMatch[],
+  replacementField: 'name' | 'codeName',
+): string {
   const segments: string[] = [];
   let offset = 0;
-  for (const match of findNameMatches(text, clients)) {
-    segments.push(text.slice(offset, match.start), match.protectedName.codeName);
-    offset = match.end;
+  for (const { start, end, protectedName } of matches) {
+    segments.push(text.slice(offset, start), protectedName[replacementField]);
+    offset = end;
   }
   return joinSegments([...segments, text.slice(offset)]);
 }
 
-/** "client-by-client" and "the client–a bank–agreed" contain no code name. */
-function isOrdinaryWording(dash: string, letters: string): boolean {
-  return FUNCTION_WORDS.has(letters) && (letters.length > 1 || dash === EN_DASH);
+/** Replaces every mention of a listed name with its code name. docs/privacy.md has the rules. */
+export function pseudonymizeText(text: string, clients: readonly ProtectedName[]): string {
+  return replaceMatches(text, findNameMatches(text, clients), 'codeName');
 }
 
 /** Replaces each whole code name with the listed name. Unknown code names are left unchanged. */
 export function restoreClientNames(text: string, clients: readonly ProtectedName[]): string {
-  if (text.search(CODE_NAME_PATTERN) === -1) return text;
-
-  const nameByCodeName = new Map(
-    clients.map((client) => [client.codeName.toLowerCase(), client.name]),
-  );
-  return text.replace(
-    CODE_NAME_PATTERN,
-    (matchedText: string, prefix: string, dash: string, letters: string, offset: number) => {
-      const isInsideWord =
-        isCasedLetter(text[offset - 1]) || isCasedLetter(text[offset + matchedText.length]);
-      if (isInsideWord || isOrdinaryWording(dash, letters)) return matchedText;
-      return nameByCodeName.get(`${prefix}-${letters}`.toLowerCase()) ?? matchedText;
-    },
-  );
+  return replaceMatches(text, findCodeNameMatches(text, clients), 'name');
 }
 
 /** The entries that `pseudonymizeText` would replace, once each, in order of first mention. */

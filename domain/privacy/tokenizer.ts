@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
+
 /**
  * What lies between a token and its predecessor. People add and drop a `soft` separator (a space,
  * a hyphen, the full stop of an initial) inside a name. A `hard` one ends a phrase.
@@ -43,25 +45,9 @@ const TOKEN_PATTERN = new RegExp(
 const NON_ASCII_PATTERN = /[^ -~]/;
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
-// Accents, Hebrew and Arabic vowel points, variation selectors and invisible characters.
-const IGNORED_CHARACTER_PATTERN =
-  /[\u0300-\u036F]|[\u0591-\u05C7]|[\u064B-\u065F]|[\uFE00-\uFE0F]|\p{Cf}/gu;
+// Hebrew and Arabic vowel points, variation selectors and invisible characters.
+const IGNORED_CHARACTER_PATTERN = /[\u0591-\u05C7]|[\u064B-\u065F]|[\uFE00-\uFE0F]|\p{Cf}/gu;
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Readonly<Record<string, string>> = {
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ħ: 'h',
-  ŧ: 't',
-  ŋ: 'n',
-  ə: 'e',
-  ς: 'σ',
-};
 const DIGRAPHS: Readonly<Record<string, string>> = {
   ä: 'ae',
   ö: 'oe',
@@ -71,26 +57,23 @@ const DIGRAPHS: Readonly<Record<string, string>> = {
   đ: 'dj',
 };
 
-const SOFT_SEPARATOR_PATTERN = /^(?:[\s\p{Pd}\p{Cf}_\u2212]+|[./·・*'’‘ʼ`´])$/u;
+const SOFT_SEPARATOR_PATTERN = /^(?:[\s\p{Pd}\p{Cf}_/\u2212]+|[.·・*'’‘ʼ`´])$/u;
 const APOSTROPHE_PATTERN = /^['’‘ʼ`´]$/;
 const CONTRACTION_ENDINGS = new Set(['ll', 'd', 'm', 're', 've', 't']);
 const CONJUNCTION_SYMBOLS = new Set(['&', '+', '＆']);
 
-function replaceLetters(word: string, replacements: Readonly<Record<string, string>>): string {
-  return word.replace(/[^ -~]/g, (letter) => replacements[letter] ?? letter);
-}
-
 function foldWord(lowerCaseWord: string): string {
-  // The round trip through upper case expands ß and ligatures, and gives ı its dot.
-  const unaccentedWord = lowerCaseWord
+  // Upper case expands ligatures such as "ﬁ".
+  const upperCaseWord = lowerCaseWord
     .toUpperCase()
-    .toLowerCase()
     .replace(FULL_WIDTH_PATTERN, (character) =>
       String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
-    )
-    .normalize('NFD')
-    .replace(IGNORED_CHARACTER_PATTERN, '');
-  return replaceLetters(unaccentedWord, BASE_LETTERS);
+    );
+  return normalizeSearchText(upperCaseWord).replace(IGNORED_CHARACTER_PATTERN, '');
+}
+
+function expandDigraphs(lowerCaseWord: string): string {
+  return lowerCaseWord.normalize('NFC').replace(/[^ -~]/g, (letter) => DIGRAPHS[letter] ?? letter);
 }
 
 function classifySeparator(gap: string, previousKey: string, key: string): Separator {
@@ -109,7 +92,7 @@ function getWordKeys(word: string): WordKeys {
     return { key: lowerCaseWord, digraphKey: lowerCaseWord };
 
   const key = foldWord(lowerCaseWord);
-  const digraphWord = replaceLetters(lowerCaseWord.normalize('NFC'), DIGRAPHS);
+  const digraphWord = expandDigraphs(lowerCaseWord);
   return { key, digraphKey: digraphWord === lowerCaseWord ? key : foldWord(digraphWord) };
 }
 

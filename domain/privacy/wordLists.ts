@@ -11,7 +11,13 @@ export const COMPANY_SUFFIXES = parseWordList(`
   pty pte pvt privatelimited na gmbh ggmbh mbh ag kg kgaa ohg gbr ug eg ev se partg partgmbb mbb
   sa sas sasu sarl sca scs scsp snc sprl sicav spa srl sl slu sau sab sadecv sabdecv lda ltda
   bv nv cv vof ab publ as asa aps oy oyj hf ehf spzoo spk sro doo kft zrt nyrt ooo jsc pjsc
-  kk gk sdn bhd berhad tbk fze fzco wll group gruppe groupe holding holdings com
+  kk gk sdn bhd berhad tbk fze fzco wll group gruppe groupe holding holdings com pbc ek
+  aktiengesellschaft kommanditgesellschaft societeanonyme sociedadanonima aktiebolag proprietary
+`);
+
+/** Legal forms that precede the name, as in "AB Volvo". */
+export const LEADING_LEGAL_FORMS = parseWordList(`
+  ab oy pt uab sia sarl ooo oao pao zao jsc ojsc pjsc llc ооо оао пао зао ао тов
 `);
 
 /** Legal forms that are written without a space, before or after the name. */

@@ -106,7 +106,27 @@ describe('pseudonymizeText', () => {
         ['Veldora Sp. z o.o.', 'Veldora'],
         ['Veldora A/S', 'Veldora'],
         ['Veldora.com, Inc.', 'Veldora'],
+        ['Veldora Aktiengesellschaft', 'Veldora'],
+        ['Veldora Société Anonyme', 'Veldora'],
+        ['Veldora e.K.', 'Veldora'],
+      ],
+    ],
+    [
+      'an omitted leading legal form',
+      [
+        ['PT Veldora Tbk', 'Veldora'],
+        ['AB Veldora', 'Veldora'],
+        ['ООО «Велдора»', 'Велдора'],
         ['株式会社澜栖', '澜栖'],
+      ],
+    ],
+    [
+      "the name's own opening punctuation",
+      [
+        ['"Veldora" LLC', '"Veldora" LLC'],
+        ['ООО «Велдора»', '«Велдора»'],
+        ['[24]Tarn', '[24]Tarn'],
+        ['¡Veldora!', '¡Veldora!'],
       ],
     ],
     [
@@ -144,6 +164,9 @@ describe('pseudonymizeText', () => {
         ['Pell Orvane & Tarn', 'Pell, Orvane & Tarn'],
         ['Zam! Brands', 'Zam! Brands'],
         ['L3Tarn', 'L-3 Tarn'],
+        ['Pell/Orvane', 'Pell / Orvane'],
+        ['Qon', 'Q.ON'],
+        ['Gozam', 'Go Zam'],
       ],
     ],
   ])('with %s', (_kind, spellings) => {
@@ -156,12 +179,14 @@ describe('pseudonymizeText', () => {
 
   it.each([
     ['Veldora2026.pdf', 'Client-A2026.pdf'],
+    ['TarnDraft.docx', 'Client-B Draft.docx'],
+    ['ProjectVeldora', 'Project Client-A'],
     ['Q3veldora', 'Q3Client-A'],
     ['NDAVeldoraDraft.docx', 'NDA Client-A Draft.docx'],
     ['Veldora\u200Bdeal', 'Client-A\u200Bdeal'],
     ['Veldora™', 'Client-A™'],
   ])('finds the word boundary in %j', (text, expected) => {
-    expect(pseudonymizeText(text, listClients('Veldora'))).toBe(expected);
+    expect(pseudonymizeText(text, listClients('Veldora', 'Tarn'))).toBe(expected);
   });
 
   it.each([
@@ -173,6 +198,11 @@ describe('pseudonymizeText', () => {
     ['The Limited', 'Read the draft.'],
     ['Veldora (UK) Ltd', 'A UK Ltd needs a director.'],
     ['Tarn 66', 'Tarn 667 is a road.'],
+    ['ITS', "I think it's late."],
+    ['Power Corp', 'I fixed the PowerPoint.'],
+    ['Donald', 'Ask McDonald.'],
+    ['4M', 'We won a £4m fee.'],
+    ['4M', 'It has 1.4m users.'],
   ])('does not mistake ordinary words for %j', (name, text) => {
     expect(pseudonymizeText(text, listClients(name))).toBe(text);
   });
@@ -187,6 +217,12 @@ describe('pseudonymizeText', () => {
     const clients = listClients('Veldora GmbH', 'Veldora');
 
     expect(pseudonymizeText('Veldora owns Veldora GmbH', clients)).toBe('Client-B owns Client-A');
+  });
+
+  it('replaces both of two names that share a punctuation mark', () => {
+    const clients = listClients('Veldora Inc.', '.Tarn');
+
+    expect(pseudonymizeText('Veldora Inc.Tarn', clients)).not.toMatch(/Veldora|Tarn/);
   });
 
   it('ignores a listed name without letters or digits', () => {
@@ -255,6 +291,18 @@ describe('restoreClientNames', () => {
 
   it('restores a code name next to digits', () => {
     expect(restoreClientNames('Client-A2026.pdf', listClients('Veldora'))).toBe('Veldora2026.pdf');
+  });
+
+  it.each(['Client-1', 'Project Kestrel', 'Mandant-Ä'])('restores the code name %j', (codeName) => {
+    const clients = [{ name: 'Veldora', codeName }];
+
+    expect(restoreClientNames(`İzmir: call ${codeName}.`, clients)).toBe('İzmir: call Veldora.');
+  });
+
+  it('does not restore a numbered code name inside a longer number', () => {
+    const clients = [{ name: 'Veldora', codeName: 'Client-1' }];
+
+    expect(restoreClientNames('Call Client-12.', clients)).toBe('Call Client-12.');
   });
 
   it('leaves an unknown code name unchanged', () => {
