@@ -1,4 +1,11 @@
-import { createTerm, NUMBER, SUBJECT_MATTER, TITLE_MARKER, type TopicCues } from './topicCues';
+import {
+  createTerm,
+  NUMBER,
+  SUBJECT_MATTER,
+  THIRD_PERSON_STATE,
+  TITLE_MARKER,
+  type TopicCues,
+} from './topicCues';
 
 const DEPLETED = createTerm(`
   shattered wiped spent fried wrecked beat cooked toast broken empty dead numb flat depleted
@@ -7,7 +14,8 @@ const INTENSIFIER = createTerm(`
   im am feel feeling felt completely totally absolutely utterly pretty`);
 const DEPLETING_VERB = createTerm(`
   flattened killed killing kills destroyed wrecked broke crushed floored finished emptied gutted
-  shattered fried ruined rattled battered hammered depleted deflated`);
+  shattered fried ruined rattled battered hammered depleted deflated flattens destroys wrecks breaks
+  crushes floors empties depletes exhausts destroying wrecking`);
 const RESERVE = createTerm(`
   energy life soul patience strength stuffing joy will battery batteries wind`);
 
@@ -28,6 +36,10 @@ export const DRAIN_CUES: TopicCues = {
     `left|leaves me ... ${DEPLETED}|shaking|tired|reeling|raw|fuming|tears|headache|nothing`,
     'burnt|burned|worn|wrung|wiped|stressed|tapped|hollowed out',
     'worn|ground|beaten down|thin',
+    'dragged|dragging myself',
+    'aged ... years',
+    'my battery|batteries ... flat|empty|gone',
+    'nothing in the battery',
     'dead on my feet',
     'running|ran on empty|fumes',
     'nothing left',
@@ -37,12 +49,22 @@ export const DRAIN_CUES: TopicCues = {
     'hit a|the wall',
     'end of my tether|rope',
     'my wits end',
-    'brain|brains|head ... mush|fried|melted|pounding|throbbing|soup|porridge|dead|scrambled',
+    'brain|brains|head ... mush|fried|melted|pounding|splitting|spinning|hurts|throbbing|soup|porridge|dead|scrambled',
     'hit|run ... by a bus|truck|train|lorry',
     'could barely|hardly speak|think|stand|move|talk|see|string|function',
     'couldnt ... think|see straight',
     'wanted|want to scream|cry',
     'through the wringer|mill',
+    `${INTENSIFIER} done in`,
+    'nothing in me',
+    'had it up to here',
+    'ive|id had enough',
+    'lost|losing the will',
+    'head in my hands',
+    'tired|weary of',
+    'wet rag|dishcloth',
+    'im|am|feel|feeling ... tired|stressed|frayed|bushed',
+    'cant|couldnt face|take another|any|much',
     // What it did to the speaker.
     `${DEPLETING_VERB} me`,
     'wiped|wipes|wore|wears|wearing|worn|tired|tires|wrung|hollows|hollowed me|you|us ... out|down',
@@ -81,11 +103,21 @@ export const DRAIN_CUES: TopicCues = {
     'shouted|yelled|screamed|shouting|yelling|screaming|snapped at me',
     'being|getting|got shouted|yelled|screamed|chewed|grilled|berated',
     'ate|swallowed|wasted ... my|the ... day|afternoon|morning',
+    'eats|ate|eating me alive',
+    'gets|getting to me',
+    'sucks|sucked|eats|ate|eating up ... day|time|afternoon|morning',
+    'firefighting|micromanaged|micromanaging|drudgery',
+    'putting out fires',
+    'constant|endless|nonstop interruptions|pings|changes|rewrites',
+    'round|around in circles',
+    'pulled in ... direction|directions',
   ],
   ambiguousPhrases: [
     createTerm(`
       brutal awful horrible horrendous hell hellish nightmare grim relentless endless painful
-      tedious pointless torture miserable dreadful killer grind tired stressed taxing punishing`),
+      tedious pointless torture miserable dreadful killer grind tired stressed taxing punishing
+      heated hostile tense fraught interminable thankless unbearable`),
+    'was|were ... heavy|hard|tough|rough|intense',
   ],
   contextPhrases: [
     createTerm(`
@@ -93,6 +125,7 @@ export const DRAIN_CUES: TopicCues = {
       hearing workshop negotiation arguing argument chasing admin timesheets politics after`),
     `${NUMBER} hour|hours of|on|in|with`,
     'all day',
+    'conversation|session|interview|interviews|telling|dealing|listening|afterwards',
   ],
   maxContextDistance: 6,
   exclusions: [
@@ -113,5 +146,7 @@ export const DRAIN_CUES: TopicCues = {
     'nothing left to do|file|sign|review',
     'tomorrow|tomorrows ... brutal|awful|horrible|horrendous|hell|nightmare|grim|relentless|killer',
     'awful|horrible|dreadful night|nights|sleep',
+    `${THIRD_PERSON_STATE} exhausted|drained|knackered|tired|stressed|frustrated|overwhelmed`,
+    'looked|looks|seemed|seems|sounded|sounds exhausted|drained|knackered|tired|stressed',
   ],
 };

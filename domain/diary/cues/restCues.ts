@@ -1,4 +1,11 @@
-import { createTerm, NUMBER, SUBJECT_MATTER, TITLE_MARKER, type TopicCues } from './topicCues';
+import {
+  createTerm,
+  NUMBER,
+  SUBJECT_MATTER,
+  THIRD_PERSON_STATE,
+  TITLE_MARKER,
+  type TopicCues,
+} from './topicCues';
 
 export const REST_CUES: TopicCues = {
   phrases: [
@@ -24,15 +31,21 @@ export const REST_CUES: TopicCues = {
     'nodded|drifted|drift|nod|drifting off',
     'conked|crashed|zonked out',
     'early|rough|bad|broken|restless|decent|short|terrible night|nights',
-    'a lie in|down',
+    'a|proper|long|nice|little|good lie in|down',
     `solid|full|straight|unbroken ${NUMBER} last`,
     `running|functioning|surviving on ... ${NUMBER} hours`,
+    'sleeps been|is|was|not|still',
+    'couldnt|cant|didnt get|drop|nod ... back off',
+    'mind|brain|head ... racing|whirring',
+    'up in the night',
+    `been getting|averaging ... ${NUMBER} hours`,
+    'jet lag|lagged',
     // Going to bed.
     'im|be|and|so turning in',
     'turn|turning|turned in early|now|soon|at|by|for',
     'hit|hitting the hay|sack',
     'call|calling it a night',
-    'lights out',
+    'lights out|off',
     'head down ... early|tonight|night|now|soon',
     'have|having|need|for an early one',
     'want|need|get|got|had a full|proper|good night|nights',
@@ -49,8 +62,16 @@ export const REST_CUES: TopicCues = {
     'take|taking|took it easy',
     'quiet|lazy|slow evening|night',
     'chill|chilling|chilled|veg|vegging|zone out',
+    'proper|real|decent break',
+    'clear|cleared|clearing my head',
+    'time to|for myself',
+    'unplug|unplugged|unplugging',
   ],
-  ambiguousPhrases: [`${NUMBER} ... hours`, 'sofa|couch|yoga|novel|telly|netflix'],
+  ambiguousPhrases: [
+    `${NUMBER} ... hours`,
+    'sofa|couch|yoga|novel|book|film|telly|tv|netflix|pyjamas|pajamas',
+    'no email|emails|laptop|work|screens',
+  ],
   contextPhrases: ['last night', 'a night', 'overnight|tonight|evening|alarm'],
   maxContextDistance: 4,
   exclusions: [
@@ -78,5 +99,7 @@ export const REST_CUES: TopicCues = {
     'woke|waking|woken up to the',
     'to|in|from bath',
     `worked|billed|spent|working|another ... ${NUMBER} ... hours`,
+    `${THIRD_PERSON_STATE} sleeping|slept|asleep`,
+    'his|her|their ... isnt|arent|wont|not sleep|sleeping',
   ],
 };

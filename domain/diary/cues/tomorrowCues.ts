@@ -1,6 +1,7 @@
 import {
   createTerm,
   createTermWithPlurals,
+  NUMBER,
   SUBJECT_MATTER,
   TITLE_MARKER,
   type TopicCues,
@@ -12,7 +13,7 @@ const LOAD = createTerm(`
   busy busier packed rammed slammed stacked jammed crammed swamped heavy heavier full hectic manic
   mad crazy insane mental brutal relentless horrendous nightmare carnage chaos chocka monster beast
   marathon killer grim hell intense booked solid nonstop light lighter quiet quieter calm calmer
-  easy easier clear empty free gentle manageable slow doddle breeze`);
+  easy easier clear empty free gentle manageable slow doddle breeze civilised civilized relaxed`);
 const WORK = createTermWithPlurals(`
   work workload plate calendar diary schedule agenda list inbox meeting call hearing court trial
   tribunal deposition mediation arbitration conference workshop interview presentation pitch pitches
@@ -33,12 +34,17 @@ export const TOMORROW_CUES: TopicCues = {
     'tomorrow|tomorrows ... big|long|short|normal|tough|rough day|one',
     'big|long|short|normal|tough|rough|early day|one|start tomorrow',
     'tomorrow|tomorrows looks|looking',
-    'tomorrow|tomorrows ... worse|awful|horrible|open|same|lot',
+    'tomorrow|tomorrows ... worse|awful|horrible|ridiculous|scary|bad|open|same|lot',
     'nothing|lot|lots|loads|much|plenty|again ... tomorrow',
     'job|task|problem|that|waiting|list ... for the morning',
     'morning ive|weve|ill got|be|have|need',
     'when i get in',
     'waiting for me ... morning',
+    'dreading|dread ... tomorrow',
+    'tomorrow holds|brings',
+    'tomorrow|tomorrows ... shaping|promises',
+    'minute|moment|second i get in',
+    'we|i go again',
   ],
   ambiguousPhrases: [
     'tomorrow|tomorrows|tmrw|tmr|tomorow|tommorow|tommorrow',
@@ -62,6 +68,10 @@ export const TOMORROW_CUES: TopicCues = {
     'day|morning|afternoon off',
     'im off',
     'get through',
+    'fit in',
+    'too much',
+    'all day|again',
+    `${NUMBER} hour|hours`,
   ],
   maxContextDistance: 10,
   exclusions: [

@@ -37,3 +37,6 @@ export const SUBJECT_MATTER = createTerm(`
 
 /** Introduces a title, whose words say nothing about the speaker's day. */
 export const TITLE_MARKER = 'titled|entitled|named|codenamed|labelled|headed|slogan|tagline';
+
+/** Starts a statement about someone other than the speaker. */
+export const THIRD_PERSON_STATE = 'he|she|they is|was|are|were|isnt|wasnt|arent|hasnt|hadnt|havent';

@@ -2,7 +2,8 @@ import { detectAnsweredQuestions } from '@/domain/diary/detectAnsweredQuestions'
 import { DIARY_QUESTIONS } from '@/domain/diary/diaryDraft';
 
 // Invented, model-labelled transcripts.
-import labelledCases from './diaryQuestionCases.json';
+import sampleCases from './diaryQuestionCases.json';
+import idiomaticCases from './idiomaticQuestionCases.json';
 
 function listAnsweredQuestions(transcript: string): string[] {
   const answered = detectAnsweredQuestions(transcript);
@@ -14,7 +15,10 @@ describe('detectAnsweredQuestions', () => {
     expect(detectAnsweredQuestions('')).toEqual([false, false, false, false, false]);
   });
 
-  it('agrees with at least 95% of the labels in the regression set', () => {
+  it.each([
+    ['sample', sampleCases],
+    ['idiomatic', idiomaticCases],
+  ])('agrees with at least 95%% of the labels in the %s set', (_setName, labelledCases) => {
     const agreements = labelledCases.flatMap(({ transcript, expected }) =>
       detectAnsweredQuestions(transcript).map((actual, index) => actual === expected[index]),
     );
@@ -46,6 +50,8 @@ describe('detectAnsweredQuestions', () => {
     "Tomorrow is my sister's birthday",
     'I had two calls in the morning',
     'We put that issue to bed',
+    'My trainee looked exhausted',
+    'The laptop is staying in the bag',
     'The argument rested on one case',
   ])('answers no question for the near miss "%s"', (transcript) => {
     expect(listAnsweredQuestions(transcript)).toEqual([]);
