@@ -7,7 +7,8 @@ import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { VStack } from '@/components/VStack';
 import { FUNCTION_FOCUS_AREAS, INDUSTRY_FOCUS_AREAS, PRACTICE_AREAS } from '@/content/career/areas';
-import { addArea, toggleArea } from '@/domain/onboarding/areas';
+import { toggleItem } from '@/domain/forms/toggleItem';
+import { addArea } from '@/domain/onboarding/areas';
 import type { Profession } from '@/domain/profile/schemas';
 import { KNOWN_AREAS, type ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
@@ -56,7 +57,7 @@ export function AreasField({ form }: { form: ProfileForm }): ReactElement {
           isLabelHidden={group.name === 'practice'}
           options={group.areas.map((area) => ({ value: area, label: area }))}
           selected={areas.value}
-          onSelect={(area) => areas.setValue(toggleArea(areas.value, area))}
+          onSelect={(area) => areas.setValue(toggleItem(areas.value, area))}
         />
       ))}
       <TextField

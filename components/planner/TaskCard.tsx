@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { formatDuration } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
-import { updateTask } from '@/store/planner/taskThunks';
+import { saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { colors } from '@/theme/colors';
 import { opacities, radii, sizes, spacing } from '@/theme/spacing';
@@ -34,7 +34,7 @@ export function TaskCard({ task, timeText, isSplit, isOverflow }: TaskCardProps)
 
   function setIsDone(done: boolean): void {
     haptics.playSelection();
-    dispatch(updateTask(task.id, { done }));
+    dispatch(saveRecord('tasks', task.id, { done }));
   }
 
   const detailParts = [

@@ -7,7 +7,8 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { TextField } from '@/components/TextField';
-import { findEntryByName, normalizeName, searchClients } from '@/domain/privacy/listedNames';
+import { findEntryByName, searchClients } from '@/domain/privacy/listedNames';
+import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
 import { useQuickAddClient } from '@/hooks/privacy/useQuickAddClient';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
@@ -25,7 +26,7 @@ export function ClientSearchList({
 }: ClientSearchListProps): ReactElement {
   const clients = useAppSelector(selectClientsByName);
   const { name, errorMessage, changeName, submitName } = useQuickAddClient();
-  const query = normalizeName(name);
+  const query = collapseWhitespace(name);
   const matchingClients = searchClients(clients, query);
 
   function addAndSelectClient(): void {

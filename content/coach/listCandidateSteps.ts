@@ -18,8 +18,7 @@ function addEvidenceRationale(step: CatalogStep): CatalogStep {
 /** Returns the steps that the on-device coach chooses from for `milestone`, best first. */
 export function listCandidateSteps(milestone: Milestone, context: CoachContext): CandidateStep[] {
   const skills = listSkillsWithoutEvidence(context);
-  const lacksEvidence = ({ skill }: CatalogStep): boolean =>
-    skill !== null && skills.includes(skill);
+  const lacksEvidence = ({ skill }: CatalogStep): boolean => skills.includes(skill);
   const catalogSteps = getCatalogSteps(milestone);
   const genericSteps = buildGenericSteps(milestone.title);
 

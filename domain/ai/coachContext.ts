@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
 
 import { skillRatingSchema } from '@/domain/career/schemas';
-import { professionSchema } from '@/domain/profile/schemas';
+import { coachStepSchema } from '@/domain/coach/schemas';
+import { ladderSchema, professionSchema } from '@/domain/profile/schemas';
 import { countSchema, daySchema, idSchema } from '@/domain/records/fieldSchemas';
 
 /** Upper bound of the serialised context, in UTF-8 bytes. */
@@ -34,7 +35,7 @@ const profileSchema = z.object({
   /** Practice areas or focus areas. */
   areas: z.array(textSchema).max(CONTEXT_LIST_LIMITS.areas),
   pqeYears: countSchema.nullable(),
-  ladder: z.enum(['mbb', 'big4', 'other']).nullable(),
+  ladder: ladderSchema.nullable(),
   country: z.string().length(2),
 });
 
@@ -75,6 +76,7 @@ const contextDaySchema = z.object({
   day: daySchema,
   /** Calendar time as a total. Event titles are never sent. */
   busyMinutes: countSchema,
+  /** Zero for today once it is evening. */
   freeMinutes: countSchema,
   /** The day's longest unfinished tasks. */
   tasks: z.array(taskSchema).max(CONTEXT_LIST_LIMITS.tasksPerDay),
@@ -88,16 +90,7 @@ const stepSchema = z.object({
   day: daySchema.nullable(),
   embeddedTaskId: idSchema.nullable(),
   /** `superseded` means that the proposal was declined or replaced. */
-  state: z.enum([
-    'proposed',
-    'scheduled',
-    'followup_due',
-    'done',
-    'partly',
-    'no_time',
-    'skipped',
-    'superseded',
-  ]),
+  state: z.enum([...coachStepSchema.shape.state.options, 'followup_due']),
 });
 
 const sponsorSchema = z.object({

@@ -7,10 +7,11 @@ import {
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
   MAX_TRANSCRIPT_LENGTH,
+  MIN_TASK_MINUTES,
 } from '@/domain/limits';
 import { daySchema, idSchema } from '@/domain/records/fieldSchemas';
 
-export const MIN_STEP_MINUTES = 5;
+export const MIN_STEP_MINUTES = MIN_TASK_MINUTES;
 export const MAX_STEP_MINUTES = 120;
 export const MAX_RATIONALE_LENGTH = 600;
 export const MAX_REQUEST_MESSAGE_COUNT = 12;

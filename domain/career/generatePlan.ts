@@ -5,8 +5,9 @@ import {
   spreadDueDates,
 } from './milestones';
 import type { Milestone, SkillGap } from './schemas';
-import { isSameSkillName, sortByGapSize } from './skillGaps';
+import { sortByGapSize } from './skillGaps';
 import type { PlanStage } from './templateSchemas';
+import { isSameName } from '@/domain/text/isSameName';
 
 export type DraftMilestone = Omit<Milestone, 'id' | 'planId' | 'order'>;
 export type DraftSkillGap = Omit<SkillGap, 'id' | 'planId'>;
@@ -64,7 +65,7 @@ function carryOverSkills(
   previousSkillGaps: SkillGap[],
 ): DraftSkillGap[] {
   const isSameSkill = (gap: DraftSkillGap, previous: SkillGap): boolean =>
-    gap.templateSkillId === previous.templateSkillId || isSameSkillName(gap.skill, previous.skill);
+    gap.templateSkillId === previous.templateSkillId || isSameName(gap.skill, previous.skill);
 
   const ratedGaps = skillGaps.map((gap) => {
     const previous = previousSkillGaps.find((candidate) => isSameSkill(gap, candidate));

@@ -18,11 +18,3 @@ export function sortByGapSize<Item extends RatedSkill>(skillGaps: Item[]): Item[
       compareStrings(left.skill, right.skill),
   );
 }
-
-function normalizeSkillName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
-export function isSameSkillName(left: string, right: string): boolean {
-  return normalizeSkillName(left) === normalizeSkillName(right);
-}

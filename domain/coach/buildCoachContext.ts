@@ -20,10 +20,14 @@ import type { SkillEvidence } from '@/domain/promotion/evidence';
 import { isSponsorOverdue, sortSponsorsByDueDay } from '@/domain/sponsors/contactSchedule';
 import type { Sponsor } from '@/domain/sponsors/schemas';
 import { countDaysBetween } from '@/domain/time/days';
+import { isTimeBefore } from '@/domain/time/timeOfDay';
+import type { LocalNow } from '@/domain/time/zonedTime';
 import type { Win } from '@/domain/tools/schemas';
 
-export interface CoachContextSource {
-  today: string;
+/** From this time, today has no free minutes, so neither coach suggests it for a step. */
+const EVENING_START_TIME = '18:00';
+
+export interface CoachContextSource extends LocalNow {
   profile: CoachContext['profile'];
   plan: CareerPlan | null;
   /** In plan order. */
@@ -78,11 +82,12 @@ function describeSkillGaps({ skillEvidence }: CoachContextSource): ContextSkillG
   }));
 }
 
-function describeDays({ dayLoads, tasks }: CoachContextSource): ContextDay[] {
+function describeDays({ dayLoads, tasks, today, localTime }: CoachContextSource): ContextDay[] {
+  const isEvening = !isTimeBefore(localTime, EVENING_START_TIME);
   return dayLoads.map(({ day, busyMinutes, freeMinutes }) => ({
     day,
-    busyMinutes: Math.ceil(busyMinutes),
-    freeMinutes: Math.max(0, Math.floor(freeMinutes)),
+    busyMinutes,
+    freeMinutes: day === today && isEvening ? 0 : freeMinutes,
     tasks: tasks
       .filter((task) => task.day === day && task.source === 'user' && !task.done)
       .sort((left, right) => right.minutes - left.minutes)

@@ -1,5 +1,5 @@
 // The on-device coach: it selects and adapts catalog steps without an AI call.
-import type { CoachContext, ContextDay } from '@/domain/ai/coachContext';
+import type { CoachContext } from '@/domain/ai/coachContext';
 import type { StepProposal } from '@/domain/ai/contracts';
 import { formatEmbeddedText } from '@/domain/career/formatEmbeddedText';
 import type { CatalogStep } from '@/domain/career/templateSchemas';
@@ -20,8 +20,6 @@ export interface BuiltInCoachInput {
   /** Every earlier step of the account, oldest first. */
   earlierSteps: readonly CoachStep[];
   stepHistory: StepHistory;
-  /** An earlier day is suggested only when no later one has free time. */
-  firstPreferredDay: string;
 }
 
 function isEmbeddedForm(text: string, { embedded }: CandidateStep): boolean {
@@ -47,12 +45,8 @@ function sortByLastUse({ candidateSteps, earlierSteps }: BuiltInCoachInput): Can
     .map(({ candidateStep }) => candidateStep);
 }
 
-function listPreferredDays({ context, firstPreferredDay }: BuiltInCoachInput): ContextDay[] {
-  return listAvailableDays(context.days).filter(({ day }) => day >= firstPreferredDay);
-}
-
 function chooseSuggestedDay(input: BuiltInCoachInput): string {
-  const nearestDays = listPreferredDays(input).slice(0, SUGGESTED_DAY_WINDOW_SIZE);
+  const nearestDays = listAvailableDays(input.context.days).slice(0, SUGGESTED_DAY_WINDOW_SIZE);
   return findLightestDay(nearestDays)?.day ?? input.context.today;
 }
 
@@ -82,7 +76,7 @@ function buildEmbeddedForm(
     return null;
 
   const { minutes } = candidateStep.embedded;
-  const taskDay = listPreferredDays(input).find(
+  const taskDay = listAvailableDays(input.context.days).find(
     ({ freeMinutes, tasks }) => freeMinutes >= minutes && tasks.length > 0,
   );
   const task = taskDay?.tasks[0];

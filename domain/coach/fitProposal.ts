@@ -1,21 +1,11 @@
 import type { CoachContext, ContextDay } from '@/domain/ai/coachContext';
 import { MIN_STEP_MINUTES, type StepProposal } from '@/domain/ai/contracts';
-import { addDays, isWeekend } from '@/domain/time/days';
-import { getMinutesSinceDayStart } from '@/domain/time/timeOfDay';
+import { isWeekend } from '@/domain/time/days';
 
 /** The cap on a step after a high burnout score or a pause. */
 export const SMALL_STEP_MINUTES = 10;
 
-const EVENING_START_TIME = '18:00';
-
 type TimeConstraints = Pick<CoachContext, 'days' | 'maxStepMinutes'>;
-
-/** Returns `today`, or the next day once `localTime` is in the evening. */
-export function getFirstPreferredDay(today: string, localTime: string): string {
-  const isEvening =
-    getMinutesSinceDayStart(localTime) >= getMinutesSinceDayStart(EVENING_START_TIME);
-  return isEvening ? addDays(today, 1) : today;
-}
 
 /** Returns the weekdays that can take the shortest step, or weekend days when none can. */
 export function listAvailableDays(days: readonly ContextDay[]): ContextDay[] {

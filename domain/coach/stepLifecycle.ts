@@ -59,12 +59,6 @@ export function findActiveStep(steps: readonly CoachStep[], today: string): Acti
   return newestProposal ? { ...newestProposal, state: 'proposed' } : null;
 }
 
-/** Returns the proposals that must become `superseded`, because another step is the active one. */
-export function findObsoleteProposals(steps: readonly CoachStep[], today: string): CoachStep[] {
-  const activeStepId = findActiveStep(steps, today)?.id;
-  return steps.filter((step) => step.state === 'proposed' && step.id !== activeStepId);
-}
-
 /** Returns `lastStep` and its ancestors, oldest first. */
 export function getStepChain(steps: readonly CoachStep[], lastStep: CoachStep | null): CoachStep[] {
   if (!lastStep) return [];

@@ -1,4 +1,5 @@
-import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
+import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
+import { isSameName } from '@/domain/text/isSameName';
 
 /** Adds `typedText` to `areas` once, in the spelling of `knownAreas` if it is one of them. */
 export function addArea(
@@ -6,15 +7,9 @@ export function addArea(
   typedText: string,
   knownAreas: readonly string[],
 ): string[] {
-  const typedArea = typedText.trim().replace(/\s+/g, ' ');
   const area =
-    [...areas, ...knownAreas].find(
-      (candidate) => normalizeSearchText(candidate) === normalizeSearchText(typedArea),
-    ) ?? typedArea;
+    [...areas, ...knownAreas].find((candidate) => isSameName(candidate, typedText)) ??
+    collapseWhitespace(typedText);
 
   return area === '' || areas.includes(area) ? areas : [...areas, area];
-}
-
-export function toggleArea(areas: string[], area: string): string[] {
-  return areas.includes(area) ? areas.filter((selected) => selected !== area) : [...areas, area];
 }

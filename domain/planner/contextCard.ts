@@ -1,4 +1,4 @@
-import { getMinutesSinceDayStart } from '@/domain/time/timeOfDay';
+import { isTimeBefore } from '@/domain/time/timeOfDay';
 
 const DAYLIGHT_END_TIME = '10:00';
 const NAP_END_TIME = '16:00';
@@ -12,12 +12,9 @@ export function getContextCardKind(
   localTime: string,
   sleepHours: number | null,
 ): ContextCardKind | null {
-  const isBefore = (time: string): boolean =>
-    getMinutesSinceDayStart(localTime) < getMinutesSinceDayStart(time);
-
-  if (isBefore(DAYLIGHT_END_TIME)) return 'daylight';
+  if (isTimeBefore(localTime, DAYLIGHT_END_TIME)) return 'daylight';
   if (sleepHours !== null && sleepHours < SHORT_SLEEP_THRESHOLD_HOURS) {
-    return isBefore(NAP_END_TIME) ? 'shortRest' : 'earlyNight';
+    return isTimeBefore(localTime, NAP_END_TIME) ? 'shortRest' : 'earlyNight';
   }
-  return isBefore(WIND_DOWN_START_TIME) ? null : 'windDown';
+  return isTimeBefore(localTime, WIND_DOWN_START_TIME) ? null : 'windDown';
 }

@@ -1,4 +1,5 @@
 import { titleSchema } from '@/domain/records/fieldSchemas';
+import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
 import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
 
 import type { Client, ListedName } from './schemas';
@@ -7,11 +8,6 @@ import { getNameKey } from './tokenizer';
 const SUFFIXES_AFTER_COMMA = new Set(['inc', 'ltd', 'llc', 'llp', 'lp', 'plc', 'na', 'sa', 'jr']);
 
 export type NameError = 'empty' | 'tooLong' | 'duplicate';
-
-/** Collapses the whitespace that pasting and dictation leave in a name. */
-export function normalizeName(name: string): string {
-  return name.trim().replace(/\s+/g, ' ');
-}
 
 /** Ignores case, accents, spacing and punctuation. */
 export function findEntryByName<Entry extends ListedName>(
@@ -25,7 +21,7 @@ export function findEntryByName<Entry extends ListedName>(
 export function getNameError(name: string, otherEntries: readonly ListedName[]): NameError | null {
   // A name without letters or digits could never be matched.
   if (getNameKey(name) === '') return 'empty';
-  if (!titleSchema.safeParse(normalizeName(name)).success) return 'tooLong';
+  if (!titleSchema.safeParse(collapseWhitespace(name)).success) return 'tooLong';
   return findEntryByName(otherEntries, name) ? 'duplicate' : null;
 }
 
@@ -43,7 +39,7 @@ export function getFormerNames(
 /** Splits a typed list. A legal suffix after a comma, as in "Veldora, Inc.", is not a new name. */
 export function parseAliases(text: string): string[] {
   const aliases: string[] = [];
-  for (const part of text.split(/[,;\n，、]/).map(normalizeName)) {
+  for (const part of text.split(/[,;\n，、]/).map(collapseWhitespace)) {
     const key = getNameKey(part);
     if (key === '') continue;
     const isSuffix = aliases.length > 0 && SUFFIXES_AFTER_COMMA.has(key);
@@ -53,7 +49,7 @@ export function parseAliases(text: string): string[] {
 }
 
 export function searchClients(clients: readonly Client[], query: string): readonly Client[] {
-  const searchText = normalizeSearchText(normalizeName(query));
+  const searchText = normalizeSearchText(collapseWhitespace(query));
   if (searchText === '') return clients;
 
   return clients.filter(

@@ -15,6 +15,7 @@ export const DEFAULT_DAILY_CAPACITY_MINUTES = 480;
 export const CONSENT_VERSION = 1;
 
 export const professionSchema = z.enum(['lawyer', 'consultant']);
+export const ladderSchema = z.enum(['mbb', 'big4', 'other']);
 
 export const profileSchema = z.object({
   id: idSchema,
@@ -22,7 +23,7 @@ export const profileSchema = z.object({
   practiceAreas: z.array(titleSchema).max(30),
   pqeYears: z.number().int().min(0).max(60).nullable(),
   focusAreas: z.array(titleSchema).max(30),
-  ladder: z.enum(['mbb', 'big4', 'other']).nullable(),
+  ladder: ladderSchema.nullable(),
   currentLevel: idSchema,
   targetLevel: idSchema,
   country: z.string().regex(/^[A-Z]{2}$/),

@@ -15,9 +15,14 @@ export function formatTimeOfDay(minutes: number): string {
   return new Date(minutes * MS_PER_MINUTE).toISOString().slice(11, 16);
 }
 
-/** Minutes from `DAY_START_TIME` to `time`. Use it to compare times: 01:00 is later than 23:00. */
+/** Minutes from `DAY_START_TIME` to `time`, so 01:00 is later than 23:00. */
 export function getMinutesSinceDayStart(time: string): number {
   return (
     (parseTimeOfDay(time) - parseTimeOfDay(DAY_START_TIME) + MINUTES_PER_DAY) % MINUTES_PER_DAY
   );
+}
+
+/** Compares two `HH:mm` values within one logical day. */
+export function isTimeBefore(time: string, otherTime: string): boolean {
+  return getMinutesSinceDayStart(time) < getMinutesSinceDayStart(otherTime);
 }

@@ -3,6 +3,12 @@
 import { addDays, formatUtcDay } from './days';
 import { DAY_START_TIME, MINUTES_PER_DAY, MS_PER_MINUTE, parseTimeOfDay } from './timeOfDay';
 
+/** The current logical day and local `HH:mm`. */
+export interface LocalNow {
+  today: string;
+  localTime: string;
+}
+
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {

@@ -1,20 +1,24 @@
-import { useState } from 'react';
-import { type Control, type FieldErrors, useFormState } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { type Control, type FieldErrors, useWatch } from 'react-hook-form';
 
 import { useToday } from '@/context/ClockContext';
 import { useToast } from '@/context/ToastContext';
 import { reviewFormSchema, type ReviewFormValues } from '@/domain/career/formSchemas';
+import { parseReviewDraft, serializeReviewDraft } from '@/domain/career/reviewDraft';
 import { calculateNextReviewDate } from '@/domain/career/reviewSchedule';
 import { useEditorExit } from '@/hooks/useEditorExit';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
 import { completeReview } from '@/store/career/reviewThunks';
+import { selectDraft, setDraft } from '@/store/drafts/draftsSlice';
 
 export const REVIEW_STEPS = ['summary', 'skills', 'milestones', 'schedule'] as const;
 type ReviewStep = (typeof REVIEW_STEPS)[number];
+
+const REVIEW_DRAFT_KEY = 'planReview';
 
 interface ReviewFlowState {
   step: ReviewStep;
@@ -25,7 +29,7 @@ interface ReviewFlowState {
   submitStep: () => void;
 }
 
-/** The plan changes only when the last step is submitted. */
+/** The plan changes only when the last step is submitted. Until then, the answers are a draft. */
 export function useReviewFlow(): ReviewFlowState {
   const dispatch = useAppDispatch();
   const today = useToday();
@@ -33,18 +37,31 @@ export function useReviewFlow(): ReviewFlowState {
   const [step, setStep] = useState<ReviewStep>('summary');
   const stepIndex = REVIEW_STEPS.indexOf(step);
 
+  const storedDraftText = useAppSelector((state) => selectDraft(state, REVIEW_DRAFT_KEY));
+  const [initialDraft] = useState(() => parseReviewDraft(storedDraftText));
   const form = useZodForm(reviewFormSchema, {
-    ratingBySkillGapId: {},
-    completedMilestoneIds: [],
-    newMilestones: [],
-    note: '',
+    ...initialDraft,
     nextReviewAt: calculateNextReviewDate(today),
   });
-  const { isDirty } = useFormState({ control: form.control });
-  const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
+  const draftText = useWatch({ control: form.control, compute: serializeReviewDraft });
+  const { discardDialogProps, commitAndClose } = useEditorExit(draftText !== '');
+
+  useEffect(() => {
+    dispatch(setDraft({ key: REVIEW_DRAFT_KEY, text: draftText }));
+  }, [dispatch, draftText]);
+
+  function clearDraft(): void {
+    dispatch(setDraft({ key: REVIEW_DRAFT_KEY, text: '' }));
+  }
+
+  function discardAndClose(): void {
+    clearDraft();
+    discardDialogProps.onDiscard();
+  }
 
   function saveAndClose(answers: ReviewFormValues): void {
     commitAndClose(() => dispatch(completeReview(answers)));
+    clearDraft();
     showToast({
       message: translate('career.review.saved', { date: formatDay(answers.nextReviewAt, 'short') }),
     });
@@ -63,7 +80,7 @@ export function useReviewFlow(): ReviewFlowState {
   return {
     step,
     control: form.control,
-    discardDialogProps,
+    discardDialogProps: { ...discardDialogProps, onDiscard: discardAndClose },
     showPreviousStep: () => setStep(REVIEW_STEPS[stepIndex - 1] ?? step),
     submitStep: form.handleSubmit(advanceOrSave, showInvalidStep),
   };

@@ -3,8 +3,8 @@ import { useFormState } from 'react-hook-form';
 
 import { skillFormSchema, type SkillFormValues } from '@/domain/career/formSchemas';
 import { MAX_SKILL_COUNT, type SkillGap } from '@/domain/career/schemas';
-import { isSameSkillName } from '@/domain/career/skillGaps';
 import { pickChangedFields } from '@/domain/forms/pickChangedFields';
+import { isSameName } from '@/domain/text/isSameName';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -29,7 +29,7 @@ export function useSkillEditor(
 
   const otherSkillGaps = skillGaps.filter(({ id }) => id !== skillGapId);
   const nameSchema = skillFormSchema.shape.skill.refine(
-    (name) => !otherSkillGaps.some(({ skill }) => isSameSkillName(skill, name)),
+    (name) => !otherSkillGaps.some(({ skill }) => isSameName(skill, name)),
     translate('career.skillEditor.duplicate'),
   );
   const form = useZodForm(skillFormSchema.extend({ skill: nameSchema }), {

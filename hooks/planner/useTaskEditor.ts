@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useToday } from '@/context/ClockContext';
 import { useToast } from '@/context/ToastContext';
+import { pickChangedFields } from '@/domain/forms/pickChangedFields';
 import { isWithinFocusHours } from '@/domain/planner/focusHours';
 import { type TaskFields, type TaskFormInput, taskFormSchema } from '@/domain/planner/formSchemas';
 import type { Task } from '@/domain/planner/schemas';
@@ -14,8 +16,9 @@ import { useLocalTime } from '@/hooks/useLocalTime';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay, formatDuration } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
-import { createTask, deleteTask, updateTask } from '@/store/planner/taskThunks';
+import { createTask } from '@/store/planner/taskThunks';
 import { selectProfile } from '@/store/profile/profileSelectors';
+import { saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
 
 const DEFAULT_TASK_MINUTES = 30;
@@ -40,6 +43,7 @@ export function useTaskEditor(): TaskEditor {
   const { showToast } = useToast();
   const deleteWithUndo = useDeleteWithUndo();
   const savedTask = useAppSelector((state) => selectRecord(state, 'tasks', params?.taskId));
+  const [initialTask] = useState(savedTask);
 
   const form = useZodForm(taskFormSchema, {
     title: savedTask?.title ?? params?.title ?? '',
@@ -48,7 +52,7 @@ export function useTaskEditor(): TaskEditor {
     deepWork: savedTask?.deepWork ?? false,
     clientId: savedTask?.clientId ?? null,
   });
-  const { isDirty, dirtyFields } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
 
   function formatSavedMessage({ day, deepWork }: TaskFields): string {
@@ -61,12 +65,8 @@ export function useTaskEditor(): TaskEditor {
   }
 
   function saveTask(fields: TaskFields): void {
-    if (savedTask) {
-      // An unedited field may have been changed by another device since the editor opened.
-      const editedEntries = Object.entries(fields).filter(
-        ([name]) => dirtyFields[name as keyof TaskFields],
-      );
-      dispatch(updateTask(savedTask.id, Object.fromEntries(editedEntries)));
+    if (initialTask && savedTask) {
+      dispatch(saveRecord('tasks', savedTask.id, pickChangedFields(initialTask, fields)));
     } else {
       dispatch(createTask(fields));
     }
@@ -79,7 +79,6 @@ export function useTaskEditor(): TaskEditor {
       collection: 'tasks',
       id: savedTask.id,
       message: translate('planner.editor.deleted'),
-      deleteThunk: deleteTask(savedTask.id),
     });
   }
 

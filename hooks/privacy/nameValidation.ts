@@ -1,13 +1,9 @@
 import { z } from 'zod/v3';
 
 import { MAX_CLIENT_COUNT, MAX_TITLE_LENGTH } from '@/domain/limits';
-import {
-  getFormerNames,
-  getNameError,
-  normalizeName,
-  parseAliases,
-} from '@/domain/privacy/listedNames';
+import { getFormerNames, getNameError, parseAliases } from '@/domain/privacy/listedNames';
 import { type ListedName, MAX_ALIAS_COUNT, MAX_FORMER_NAME_COUNT } from '@/domain/privacy/schemas';
+import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
 import { translate } from '@/i18n/translate';
 import type { AddClientError } from '@/store/privacy/privacyThunks';
 
@@ -26,7 +22,7 @@ export function translateNameError(error: NameFieldError): string {
 
 /** The fields that the client editor and the sponsor editor share. */
 export const nameFieldsSchema = z.object({
-  name: z.string().transform(normalizeName),
+  name: z.string().transform(collapseWhitespace),
   aliases: z.string().transform(parseAliases),
   formerNames: z.array(z.string()),
 });

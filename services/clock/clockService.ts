@@ -1,4 +1,4 @@
-import { getLogicalDate } from '@/domain/time/zonedTime';
+import { getLocalTime, getLogicalDate, type LocalNow } from '@/domain/time/zonedTime';
 
 export interface ClockService {
   getNow(): Date;
@@ -10,4 +10,8 @@ export interface ClockService {
 
 export function getToday(clock: ClockService): string {
   return getLogicalDate(clock.getNow(), clock.getTimeZone());
+}
+
+export function getLocalNow(clock: ClockService): LocalNow {
+  return { today: getToday(clock), localTime: getLocalTime(clock.getNow(), clock.getTimeZone()) };
 }

@@ -4,8 +4,8 @@ import type { AiFailureReason } from '@/services/ai/aiService';
 /** Bounds automatic retries, so that they cannot use up the daily quota. */
 export const MAX_MODEL_FAILURE_COUNT = 3;
 
-export interface AiRequestKey {
-  kind: AiCallableName;
+export interface AiRequestKey<Name extends AiCallableName = AiCallableName> {
+  kind: Name;
   /** The record that awaits the reply. The payload is built from it at send time. */
   recordId: string;
 }

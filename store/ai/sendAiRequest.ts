@@ -5,8 +5,8 @@ import {
   type AiRequestByName,
 } from '@/domain/ai/contracts';
 import { pseudonymizeRequest, restoreReply } from '@/domain/ai/requestPrivacy';
-import { getToday } from '@/services/clock/clockService';
-import type { AiRequestFailure } from '@/store/ai/aiRequest';
+import { getLocalNow } from '@/services/clock/clockService';
+import type { AiRequestFailure, AiRequestKey } from '@/store/ai/aiRequest';
 import { selectAiRequest } from '@/store/ai/aiSelectors';
 import {
   aiCallStarted,
@@ -20,11 +20,6 @@ import { selectProtectedNames } from '@/store/privacy/privacySelectors';
 import { resolveCodeNameConflicts } from '@/store/privacy/privacyThunks';
 import type { AppThunk } from '@/store/types';
 
-interface RequestKey<Name extends AiCallableName> {
-  kind: Name;
-  recordId: string;
-}
-
 function findPayloadFailure<Name extends AiCallableName>(
   kind: Name,
   payload: AiRequestByName[Name],
@@ -35,17 +30,17 @@ function findPayloadFailure<Name extends AiCallableName>(
 }
 
 function handleReply<Name extends AiCallableName>(
-  key: RequestKey<Name>,
+  key: AiRequestKey<Name>,
   reply: AiReplyByName[Name],
 ): AppThunk {
   return (dispatch, getState, { clock }) => {
     const handler = getAiRequestHandler(key.kind);
-    const today = getToday(clock);
-    if (!handler.isAwaitingReply(getState(), key.recordId, today)) {
+    const now = getLocalNow(clock);
+    if (!handler.isAwaitingReply(getState(), key.recordId, now.today)) {
       dispatch(removeAiRequest(key));
       return;
     }
-    const rejectionReason = handler.findRejectionReason?.(getState(), key.recordId, reply, today);
+    const rejectionReason = handler.findRejectionReason?.(getState(), key.recordId, reply, now);
     if (rejectionReason) {
       dispatch(aiReplyRejected({ ...key, rejectionReason }));
       return;
@@ -59,11 +54,15 @@ function handleReply<Name extends AiCallableName>(
 export function sendAiRequest<Name extends AiCallableName>({
   kind,
   recordId,
-}: RequestKey<Name>): AppThunk<Promise<void>> {
+}: AiRequestKey<Name>): AppThunk<Promise<void>> {
   return async (dispatch, getState, { ai, clock, ids }) => {
     const key = { kind, recordId };
     dispatch(resolveCodeNameConflicts());
-    const request = getAiRequestHandler(kind).buildRequest(getState(), recordId, getToday(clock));
+    const request = getAiRequestHandler(kind).buildRequest(
+      getState(),
+      recordId,
+      getLocalNow(clock),
+    );
     if (!request) {
       dispatch(removeAiRequest(key));
       return;

@@ -2,7 +2,7 @@ import { type ChatTurn, MAX_REQUEST_MESSAGE_COUNT, type StepProposal } from '@/d
 import { detectChatTopic } from '@/domain/coach/chatTopics';
 import type { CoachMessage } from '@/domain/coach/schemas';
 import { translate } from '@/i18n/translate';
-import { getToday } from '@/services/clock/clockService';
+import { getLocalNow } from '@/services/clock/clockService';
 import type { AiRequestHandler } from '@/store/ai/aiRequestHandler';
 import { createMessage } from '@/store/coach/chatThunks';
 import {
@@ -31,20 +31,25 @@ function buildChatTurn({ provenance, text }: CoachMessage): ChatTurn {
   return { author: provenance === 'user' ? 'user' : 'coach', text };
 }
 
-/** Returns the latest turns up to and including the message `messageId`. */
+/**
+ * Returns the latest turns up to and including the message `messageId`. They start after the last
+ * reply of the on-device coach, because the user wrote the messages before it without AI consent.
+ */
 function selectChatTurns(state: RootState, messageId: string): ChatTurn[] {
-  const messages = selectMessages(state);
-  const endIndex = messages.findLastIndex(({ id }) => id === messageId) + 1;
-  return messages.slice(0, endIndex).slice(-MAX_REQUEST_MESSAGE_COUNT).map(buildChatTurn);
+  const allMessages = selectMessages(state);
+  const endIndex = allMessages.findLastIndex(({ id }) => id === messageId) + 1;
+  const messages = allMessages.slice(0, endIndex).slice(-MAX_REQUEST_MESSAGE_COUNT);
+  const startIndex = messages.findLastIndex(({ provenance }) => provenance === 'catalog') + 1;
+  return messages.slice(startIndex).map(buildChatTurn);
 }
 
 function proposeStepFromChat(proposal: StepProposal): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const today = getToday(clock);
+    const now = getLocalNow(clock);
     const target = selectNextStepTarget(getState());
-    if (!target || !selectCanProposeStep(getState(), today)) return;
+    if (!target || !selectCanProposeStep(getState(), now.today)) return;
 
-    const rejectionReason = selectRejectionReason(getState(), proposal, target, today);
+    const rejectionReason = selectRejectionReason(getState(), proposal, target, now);
     if (rejectionReason) {
       dispatch(requestStep(target, rejectionReason));
       return;
@@ -62,9 +67,9 @@ export const coachMessageHandler: AiRequestHandler<'sendCoachMessage'> = {
     );
   },
 
-  buildRequest(state, messageId, today) {
+  buildRequest(state, messageId, now) {
     return {
-      context: selectCoachContext(state, selectNextStepTarget(state), today),
+      context: selectCoachContext(state, selectNextStepTarget(state), now),
       messages: selectChatTurns(state, messageId),
     };
   },
@@ -83,7 +88,7 @@ export const coachMessageHandler: AiRequestHandler<'sendCoachMessage'> = {
         selectRecord(getState(), 'coachMessages', messageId)?.text ?? '',
       );
       const target = selectNextStepTarget(getState());
-      const context = selectCoachContext(getState(), target, getToday(clock));
+      const context = selectCoachContext(getState(), target, getLocalNow(clock));
       const isStepRequested = target !== null && topic === 'step' && context.canProposeStep;
       const proposal = isStepRequested ? dispatch(findBuiltInProposal(target)) : null;
 

@@ -36,6 +36,10 @@ export const selectMessages = createSelector(
   (messages): CoachMessage[] => [...messages].sort(compareByCreation),
 );
 
+export function selectProposals(state: RootState): CoachStep[] {
+  return selectRecords(state, 'coachSteps').filter((step) => step.state === 'proposed');
+}
+
 export const selectActiveStep = createSelector(
   [
     (state: RootState) => selectRecords(state, 'coachSteps'),

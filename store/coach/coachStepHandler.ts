@@ -3,6 +3,7 @@ import { findRejectionReason } from '@/domain/coach/adaptation';
 import { fitProposal } from '@/domain/coach/fitProposal';
 import type { CoachStep } from '@/domain/coach/schemas';
 import { isStepMissed } from '@/domain/coach/stepLifecycle';
+import type { LocalNow } from '@/domain/time/zonedTime';
 import type { AiRequestHandler } from '@/store/ai/aiRequestHandler';
 import { selectAiRequest } from '@/store/ai/aiSelectors';
 import {
@@ -34,9 +35,9 @@ export function selectRejectionReason(
   state: RootState,
   proposal: StepProposal,
   target: StepTarget,
-  today: string,
+  now: LocalNow,
 ): RejectionReason | null {
-  const fittedProposal = fitProposal(proposal, selectCoachContext(state, target, today));
+  const fittedProposal = fitProposal(proposal, selectCoachContext(state, target, now));
   return findRejectionReason(fittedProposal, selectStepHistory(state, target));
 }
 
@@ -47,20 +48,20 @@ export const coachStepHandler: AiRequestHandler<'coachStep'> = {
     return target.parentStep === null || selectIsAwaitingAdaptation(state, target.parentStep);
   },
 
-  buildRequest(state, recordId, today) {
+  buildRequest(state, recordId, now) {
     const target = selectStepTarget(state, recordId);
     if (!target) return null;
     return {
-      context: selectCoachContext(state, target, today),
+      context: selectCoachContext(state, target, now),
       attempt: (target.parentStep?.attempt ?? 0) + 1,
       parentStepId: target.parentStep?.id ?? null,
       rejectionReason: selectAiRequest(state, { kind: 'coachStep', recordId })?.rejectionReason,
     };
   },
 
-  findRejectionReason(state, recordId, reply, today) {
+  findRejectionReason(state, recordId, reply, now) {
     const target = selectStepTarget(state, recordId);
-    return target && selectRejectionReason(state, reply, target, today);
+    return target && selectRejectionReason(state, reply, target, now);
   },
 
   applyReply(recordId, { isCrisisDetected, ...proposal }) {

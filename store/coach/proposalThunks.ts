@@ -2,13 +2,13 @@ import { listCandidateSteps } from '@/content/coach/listCandidateSteps';
 import type { CoachContext } from '@/domain/ai/coachContext';
 import type { StepProposal } from '@/domain/ai/contracts';
 import { proposeBuiltInStep } from '@/domain/coach/builtInCoach';
-import { fitProposal, getFirstPreferredDay } from '@/domain/coach/fitProposal';
+import { fitProposal } from '@/domain/coach/fitProposal';
 import type { CoachStep } from '@/domain/coach/schemas';
-import { getLocalTime } from '@/domain/time/zonedTime';
 import { translate } from '@/i18n/translate';
-import { getToday } from '@/services/clock/clockService';
+import { getLocalNow, getToday } from '@/services/clock/clockService';
 import {
   selectNextCreatedAt,
+  selectProposals,
   selectStepHistory,
   selectSteps,
   type StepTarget,
@@ -21,8 +21,8 @@ type StepOrigin = Pick<CoachStep, 'provenance' | 'isCrisisDetected'>;
 
 export function supersedeProposals(): AppThunk {
   return (dispatch, getState) => {
-    for (const { id, state } of selectSteps(getState())) {
-      if (state === 'proposed') dispatch(saveRecord('coachSteps', id, { state: 'superseded' }));
+    for (const { id } of selectProposals(getState())) {
+      dispatch(saveRecord('coachSteps', id, { state: 'superseded' }));
     }
   };
 }
@@ -68,7 +68,7 @@ export function createFittedProposal(
   origin: StepOrigin,
 ): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const context = selectCoachContext(getState(), target, getToday(clock));
+    const context = selectCoachContext(getState(), target, getLocalNow(clock));
     const fitted = fitProposal(proposal, context);
     const rationale = `${fitted.rationale} ${explainDuration(proposal, fitted, context)}`.trim();
     // The proposed milestone can have been finished or deleted while the request was in flight.
@@ -81,18 +81,13 @@ export function createFittedProposal(
 /** Returns the on-device coach's step for `target`, or null when its catalog has none left. */
 export function findBuiltInProposal(target: StepTarget): AppThunk<StepProposal | null> {
   return (_dispatch, getState, { clock }) => {
-    const today = getToday(clock);
-    const context = selectCoachContext(getState(), target, today);
+    const context = selectCoachContext(getState(), target, getLocalNow(clock));
     return proposeBuiltInStep({
       context,
       milestoneId: target.milestone.id,
       candidateSteps: listCandidateSteps(target.milestone, context),
       earlierSteps: selectSteps(getState()),
       stepHistory: selectStepHistory(getState(), target),
-      firstPreferredDay: getFirstPreferredDay(
-        today,
-        getLocalTime(clock.getNow(), clock.getTimeZone()),
-      ),
     });
   };
 }

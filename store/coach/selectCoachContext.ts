@@ -10,6 +10,7 @@ import { isReturningFromPause } from '@/domain/pause/pauseRules';
 import type { Profile } from '@/domain/profile/schemas';
 import { groupEvidence } from '@/domain/promotion/evidence';
 import { addDays } from '@/domain/time/days';
+import type { LocalNow } from '@/domain/time/zonedTime';
 import {
   selectCurrentPlan,
   selectPlanMilestones,
@@ -51,11 +52,12 @@ function selectRecentScores(state: RootState, today: string): BurnoutScore[] {
 export function selectCoachContext(
   state: RootState,
   target: StepTarget | null,
-  today: string,
+  { today, localTime }: LocalNow,
 ): CoachContext {
   const wins = selectRecords(state, 'wins');
   return buildCoachContext({
     today,
+    localTime,
     profile: describeProfile(selectProfile(state)),
     plan: selectCurrentPlan(state),
     milestones: selectPlanMilestones(state),

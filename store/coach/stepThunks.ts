@@ -9,7 +9,7 @@ import {
   isStepMissed,
 } from '@/domain/coach/stepLifecycle';
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
-import { getToday } from '@/services/clock/clockService';
+import { getLocalNow, getToday } from '@/services/clock/clockService';
 import { enqueueAiRequest, removeAiRequest } from '@/store/ai/aiSlice';
 import { selectIsSubscribed } from '@/store/billing/billingSelectors';
 import { selectActiveMilestone, selectPlanMilestones } from '@/store/career/careerSelectors';
@@ -54,17 +54,17 @@ function requestStepFor(recordId: string): AppThunk {
   };
 }
 
-/** "Not this one": the replacement keeps the proposal's parent and attempt number. */
+/** "Not this one": the replacement of an adapted step keeps its parent and attempt number. */
 export function declineProposal(stepId: string): AppThunk {
   return (dispatch, getState) => {
     const step = selectRecord(getState(), 'coachSteps', stepId);
     if (step?.state !== 'proposed') return;
     dispatch(supersedeProposals());
-    dispatch(requestStepFor(step.parentStepId ?? step.milestoneId));
+    dispatch(requestNextStep());
   };
 }
 
-/** "Add to planner": the only code that creates a task with `source: 'coach'`. */
+/** "Add to planner": the only code that creates a coach task. `coachListeners` updates its step. */
 export function scheduleStep(stepId: string, day: string): AppThunk {
   return (dispatch, getState, { clock }) => {
     const step = selectRecord(getState(), 'coachSteps', stepId);
@@ -84,7 +84,6 @@ export function scheduleStep(stepId: string, day: string): AppThunk {
         createdAt: clock.getNow().toISOString(),
       }),
     );
-    dispatch(saveRecord('coachSteps', stepId, { state: 'scheduled', scheduledDay: day }));
   };
 }
 
@@ -120,16 +119,16 @@ export function createManualProposal(recordId: string, fields: StepFields): AppT
     if (!target || !isRequestQueued || !selectIsSubscribed(getState(), clock.getNow()))
       return false;
 
-    const today = getToday(clock);
+    const context = selectCoachContext(getState(), target, getLocalNow(clock));
     const proposal = {
       ...fields,
       rationale: '',
       milestoneId: target.milestone.id,
-      suggestedDay: today,
+      suggestedDay: context.today,
       embeddedTaskId: null,
     };
     // Only the day is fitted, because the user chose the minutes.
-    const { suggestedDay } = fitProposal(proposal, selectCoachContext(getState(), target, today));
+    const { suggestedDay } = fitProposal(proposal, context);
     dispatch(
       createProposal({ ...proposal, suggestedDay }, target.parentStep, {
         provenance: 'user',

@@ -1,7 +1,6 @@
 import { isPauseActive } from '@/domain/pause/pauseRules';
 import type { Pause } from '@/domain/pause/schemas';
 import { getToday } from '@/services/clock/clockService';
-import { supersedeProposals } from '@/store/coach/proposalThunks';
 import { createRecord, deleteRecord, saveRecord } from '@/store/records/recordActions';
 import { selectRecords } from '@/store/records/recordSelectors';
 import type { AppThunk, RootState } from '@/store/types';
@@ -28,7 +27,6 @@ export function savePause({ reason, resumeDay }: Pick<Pause, 'reason' | 'resumeD
         isReturnCompleted: false,
       }),
     );
-    dispatch(supersedeProposals());
   };
 }
 

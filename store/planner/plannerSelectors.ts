@@ -76,10 +76,10 @@ export function selectRecentSleepHours(state: RootState, today: string): number 
   const checkIns = selectRecordsInRange(state, 'checkIns', yesterday, today);
   const diaryReadings = selectRecordsInRange(state, 'diaryEntries', yesterday, today)
     .filter((entry) => entry.status === 'confirmed')
-    .map((entry) => ({ at: entry.createdAt, sleepHours: entry.sleepHours }));
+    .map(({ date, createdAt, sleepHours }) => ({ date, at: createdAt, sleepHours }));
 
-  const readings = [...checkIns, ...diaryReadings].sort((left, right) =>
-    compareStrings(left.at, right.at),
+  const readings = [...checkIns, ...diaryReadings].sort(
+    (left, right) => compareStrings(left.date, right.date) || compareStrings(left.at, right.at),
   );
   return readings.at(-1)?.sleepHours ?? null;
 }

@@ -5,10 +5,10 @@ import {
   getFormerNames,
   getNameError,
   type NameError,
-  normalizeName,
 } from '@/domain/privacy/listedNames';
 import type { Client, ListedName } from '@/domain/privacy/schemas';
 import type { RecordOf } from '@/domain/records/collections';
+import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
 import { createRecord, saveRecord } from '@/store/records/recordActions';
 import { selectRecord, selectRecordsIncludingHidden } from '@/store/records/recordSelectors';
 import type { AppThunk } from '@/store/types';
@@ -29,7 +29,7 @@ export function addClient(name: string, aliases: string[] = []): AppThunk<AddCli
 
     const client: Client = {
       id: ids.createId(),
-      name: normalizeName(name),
+      name: collapseWhitespace(name),
       codeName: getNextCodeName('Client', new Set(clients.map(({ codeName }) => codeName))),
       aliases,
       formerNames: [],

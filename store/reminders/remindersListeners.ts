@@ -1,6 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { DAILY_REMINDER_KINDS } from '@/domain/reminders/reminderPreferences';
 import { appForegrounded, sessionStarted } from '@/store/lifecycle/lifecycleActions';
+import { selectHasWellbeingConsent } from '@/store/profile/profileSelectors';
 import { getRecordChanges, matchRecordChanges } from '@/store/records/recordChanges';
 import type { AppStartListening } from '@/store/types';
 
@@ -10,7 +12,11 @@ import {
   setIsWeekendIncluded,
   setReminderTime,
 } from './remindersSlice';
-import { reconcileReminders, refreshNotificationPermission } from './remindersThunks';
+import {
+  disableReminders,
+  reconcileReminders,
+  refreshNotificationPermission,
+} from './remindersThunks';
 
 const isReminderInputChange = isAnyOf(
   notificationPermissionRead,
@@ -34,5 +40,11 @@ export function registerRemindersListeners(startListening: AppStartListening): v
   startListening({
     predicate: (action) => isReminderInputChange(action) || isCoachTaskChange(action),
     effect: (_action, { dispatch }) => dispatch(reconcileReminders()),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectHasWellbeingConsent(previousState) && !selectHasWellbeingConsent(state),
+    effect: (_action, { dispatch }) => dispatch(disableReminders(DAILY_REMINDER_KINDS)),
   });
 }

@@ -24,7 +24,7 @@ import {
 const REVIEW_OFFER_LEAD_DAY_COUNT = 14;
 
 /** Home has a card of its own for a due follow-up or check-in, so those kinds need no banner. */
-export type BannerReminderKind = Extract<ReminderKind, 'step' | 'diary' | 'review'>;
+export type InAppReminderKind = Extract<ReminderKind, 'step' | 'diary' | 'review'>;
 
 const selectScheduledSteps = createSelector(
   [(state: RootState) => selectRecords(state, 'coachSteps')],
@@ -51,11 +51,11 @@ export function selectReminderInputs(state: RootState, today: string): ReminderI
 }
 
 /** Returns the reminder that Home shows in place of a notification that cannot be delivered. */
-export function selectBannerReminderKind(
+export function selectInAppReminderKind(
   state: RootState,
   today: string,
   localTime: string,
-): BannerReminderKind | null {
+): InAppReminderKind | null {
   if (!selectHasEnabledReminder(state) || selectNotificationPermission(state) === 'granted')
     return null;
 

@@ -24,6 +24,8 @@ export const PLAN_RECORDS = {
   skillGaps: [buildSkillGap()],
 };
 
+export const PROPOSAL_RECORDS = { ...PLAN_RECORDS, coachSteps: [buildCoachStep()] };
+
 export const FOLLOW_UP_STEP = buildCoachStep({
   state: 'scheduled',
   date: YESTERDAY,

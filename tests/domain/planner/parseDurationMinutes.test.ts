@@ -19,6 +19,7 @@ describe('parseDurationMinutes', () => {
     '1.5h',
     '1.5 hours',
     '1.5',
+    '1½ h',
     '1:30',
     '01:30',
     '1:30 h',

@@ -8,10 +8,15 @@ import {
 } from '@/store/coach/chatThunks';
 import { selectMessageRequest, selectMessages, selectSteps } from '@/store/coach/coachSelectors';
 import { selectDraft, setDraft } from '@/store/drafts/draftsSlice';
+import { setAiConsent } from '@/store/profile/profileThunks';
 import { selectRecords } from '@/store/records/recordSelectors';
-import { buildCoachStep } from '@/tests/support/builders/coach';
 import { buildClient } from '@/tests/support/builders/privacy';
-import { FOLLOW_UP_RECORDS, PLAN_RECORDS } from '@/tests/support/coachFixtures';
+import {
+  AI_DECLINED_RECORDS,
+  FOLLOW_UP_RECORDS,
+  PLAN_RECORDS,
+  PROPOSAL_RECORDS,
+} from '@/tests/support/coachFixtures';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { STEP } from '@/tests/support/functions/callableFixtures';
 import { flushPromises } from '@/tests/support/waitUntil';
@@ -30,6 +35,19 @@ it('sends the stored history with a new message', async () => {
       { author: 'coach' },
       { author: 'user', text: 'Second question' },
     ],
+  });
+});
+
+it('never sends the messages that the on-device coach answered', async () => {
+  const { store, services } = await createTestStore({ records: AI_DECLINED_RECORDS });
+  store.dispatch(sendMessage('Written while AI was declined'));
+  store.dispatch(setAiConsent(true));
+
+  store.dispatch(sendMessage('Written with consent'));
+  await flushPromises();
+
+  expect(services.ai.calls[0]?.request).toMatchObject({
+    messages: [{ text: 'Written with consent' }],
   });
 });
 
@@ -63,9 +81,7 @@ it('keeps the order of messages when the clock moves backwards', async () => {
 });
 
 it('supersedes the open proposal with a step from chat', async () => {
-  const { store } = await createTestStore({
-    records: { ...PLAN_RECORDS, coachSteps: [buildCoachStep()] },
-  });
+  const { store } = await createTestStore({ records: PROPOSAL_RECORDS });
 
   store.dispatch(sendMessage('What should I do next?'));
   await flushPromises();

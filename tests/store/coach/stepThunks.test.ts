@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
 import { selectActiveMilestone } from '@/store/career/careerSelectors';
-import { completeMilestone } from '@/store/career/milestoneThunks';
+import { completeMilestone, moveMilestone } from '@/store/career/milestoneThunks';
 import {
   selectActiveStep,
   selectRepeatedlyMissedMilestoneId,
@@ -22,13 +22,12 @@ import {
   buildChainAwaitingFollowUp,
   FOLLOW_UP_RECORDS,
   PLAN_RECORDS,
+  PROPOSAL_RECORDS,
   THURSDAY,
 } from '@/tests/support/coachFixtures';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { TEST_TODAY } from '@/tests/support/testDefaults';
 import { flushPromises } from '@/tests/support/waitUntil';
-
-const PROPOSAL_RECORDS = { ...PLAN_RECORDS, coachSteps: [buildCoachStep()] };
 
 describe('requesting a step', () => {
   it('stores a proposal for the active milestone, and creates no task', async () => {
@@ -84,6 +83,24 @@ describe('requesting a step', () => {
 
     expect(selectActiveStep(store.getState(), TEST_TODAY)?.suggestedDay).toBe('2027-03-10');
   });
+
+  it.each([
+    ['2027-03-09T17:59Z', '2027-03-09'],
+    ['2027-03-09T18:00Z', '2027-03-10'],
+    ['2027-03-10T01:30Z', '2027-03-10'],
+  ])('at %s stores a step that the model suggests for today on %s', async (now, expectedDay) => {
+    const { store, services } = await createTestStore({
+      records: PLAN_RECORDS,
+      now,
+      timeZone: 'UTC',
+    });
+    services.ai.setReplyOverrides({ coachStep: { suggestedDay: TEST_TODAY } });
+
+    store.dispatch(requestNextStep());
+    await flushPromises();
+
+    expect(selectActiveStep(store.getState(), TEST_TODAY)?.suggestedDay).toBe(expectedDay);
+  });
 });
 
 describe('a proposal', () => {
@@ -133,26 +150,14 @@ describe('a proposal', () => {
     ]);
   });
 
-  it('is superseded when its milestone is completed', async () => {
+  it('is replaced by a step for the active milestone when it is declined after a reorder', async () => {
     const { store } = await createTestStore({ records: PROPOSAL_RECORDS });
+    store.dispatch(moveMilestone('milestone-2', 0));
 
-    store.dispatch(completeMilestone('milestone-1'));
+    store.dispatch(declineProposal('step-1'));
+    await flushPromises();
 
-    expect(selectSteps(store.getState())).toMatchObject([{ state: 'superseded' }]);
-  });
-
-  it('is superseded when a pull brings a scheduled step too', async () => {
-    const coachSteps = [
-      buildCoachStep(),
-      buildCoachStep({ id: 'step-2', state: 'scheduled', scheduledDay: THURSDAY }),
-    ];
-
-    const { store } = await createTestStore({ records: { ...PLAN_RECORDS, coachSteps } });
-
-    expect(selectSteps(store.getState())).toMatchObject([
-      { state: 'superseded' },
-      { state: 'scheduled' },
-    ]);
+    expect(selectActiveStep(store.getState(), TEST_TODAY)?.milestoneId).toBe('milestone-2');
   });
 
   it('loses its AI provenance when the user rewrites it', async () => {
@@ -177,6 +182,17 @@ describe('the follow-up', () => {
       { state: answer },
       { state: 'proposed', attempt: 2, parentStepId: 'step-1' },
     ]);
+  });
+
+  it('keeps the attempt number when the adapted step is declined', async () => {
+    const { store } = await createTestStore({ records: FOLLOW_UP_RECORDS });
+    store.dispatch(answerFollowUp('step-1', 'no_time'));
+    await flushPromises();
+
+    store.dispatch(declineProposal(selectActiveStep(store.getState(), TEST_TODAY)!.id));
+    await flushPromises();
+
+    expect(selectActiveStep(store.getState(), TEST_TODAY)?.attempt).toBe(2);
   });
 
   it.each(['done', 'skipped'] as const)('requests nothing after %s', async (answer) => {

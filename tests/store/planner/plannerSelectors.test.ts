@@ -44,6 +44,17 @@ describe('selectRecentSleepHours', () => {
     expect(selectRecentSleepHours(store.getState(), today)).toBe(expectedHours);
   });
 
+  it("prefers today's check-in to yesterday's diary that was submitted after it", async () => {
+    const diaryEntries = [
+      buildDiaryEntry({ status: 'confirmed', date: '2027-03-08', sleepHours: 8 }),
+    ];
+    const { store } = await createTestStore({
+      records: { checkIns: [morningCheckIn], diaryEntries },
+    });
+
+    expect(selectRecentSleepHours(store.getState(), TEST_TODAY)).toBe(5);
+  });
+
   it.each([
     ['confirmed', 8],
     ['analysed', 5],

@@ -1,6 +1,6 @@
-import type { ReminderKind } from '@/domain/reminders/reminderPreferences';
-import { deleteTask, updateTask } from '@/store/planner/taskThunks';
-import { createRecord, saveRecord } from '@/store/records/recordActions';
+import { DAILY_REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/reminderPreferences';
+import { setWellbeingConsent } from '@/store/profile/profileThunks';
+import { createRecord, deleteRecord, saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { selectHasSchedulingFailed, setReminderTime } from '@/store/reminders/remindersSlice';
 import {
@@ -60,7 +60,7 @@ describe('the reminder schedule', () => {
     const deviceA = await createStoreWithReminders();
     const { remoteRecords } = deviceA.services;
     const deviceB = await createTestStore({ services: { ...createTestServices(), remoteRecords } });
-    deviceB.store.dispatch(updateTask(task.id, { day: FRIDAY }));
+    deviceB.store.dispatch(saveRecord('tasks', task.id, { day: FRIDAY }));
     await deviceB.store.dispatch(syncRecords());
 
     await deviceA.store.dispatch(syncRecords());
@@ -91,7 +91,7 @@ describe('the reminder schedule', () => {
   });
 
   it.each([
-    ['the task is deleted', deleteTask(task.id)],
+    ['the task is deleted', deleteRecord('tasks', task.id)],
     ['the step is answered', saveRecord('coachSteps', step.id, { state: 'done' })],
     ['a pause starts', createRecord('pauses', buildPause())],
     ['the reminders are disabled', disableReminders(['step', 'followUp'])],
@@ -106,7 +106,7 @@ describe('the reminder schedule', () => {
   it('keeps only the follow-up when the task is ticked', async () => {
     const { store, services } = await createStoreWithReminders();
 
-    store.dispatch(updateTask(task.id, { done: true }));
+    store.dispatch(saveRecord('tasks', task.id, { done: true }));
 
     expect(listScheduledIds(services)).toEqual(['followUp-2027-03-12']);
   });
@@ -117,6 +117,14 @@ describe('the reminder schedule', () => {
     store.dispatch(createRecord('checkIns', buildCheckIn({ slot: 'evening' })));
 
     expect(listScheduledIds(services)[0]).toBe('eveningCheckIn-2027-03-10');
+  });
+
+  it('loses its check-in and diary reminders when wellbeing consent is revoked', async () => {
+    const { store, services } = await createStoreWithReminders(['step', ...DAILY_REMINDER_KINDS]);
+
+    store.dispatch(setWellbeingConsent(false));
+
+    expect(listScheduledIds(services)).toEqual(['step-2027-03-11']);
   });
 
   it('follows a moved review', async () => {

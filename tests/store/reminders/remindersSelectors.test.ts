@@ -1,6 +1,6 @@
 import type { RecordsByCollection } from '@/store/records/recordTypes';
 import {
-  selectBannerReminderKind,
+  selectInAppReminderKind,
   selectOfferedReminderTopic,
 } from '@/store/reminders/remindersSelectors';
 import { dismissReminder } from '@/store/reminders/remindersSlice';
@@ -12,7 +12,7 @@ import { buildDiaryEntry } from '@/tests/support/builders/diary';
 import { createTestStore } from '@/tests/support/createTestStore';
 import { TEST_TODAY } from '@/tests/support/testDefaults';
 
-describe('selectBannerReminderKind', () => {
+describe('selectInAppReminderKind', () => {
   async function createStoreWithDiaryReminder(permission: 'granted' | 'denied') {
     const { store, services } = await createTestStore();
     services.notifications.setPromptResult(permission);
@@ -23,13 +23,13 @@ describe('selectBannerReminderKind', () => {
   it('returns a due reminder when notifications are denied', async () => {
     const store = await createStoreWithDiaryReminder('denied');
 
-    expect(selectBannerReminderKind(store.getState(), TEST_TODAY, '21:00')).toBe('diary');
+    expect(selectInAppReminderKind(store.getState(), TEST_TODAY, '21:00')).toBe('diary');
   });
 
   it('returns nothing when notifications are granted', async () => {
     const store = await createStoreWithDiaryReminder('granted');
 
-    expect(selectBannerReminderKind(store.getState(), TEST_TODAY, '21:00')).toBeNull();
+    expect(selectInAppReminderKind(store.getState(), TEST_TODAY, '21:00')).toBeNull();
   });
 
   it('applies a dismissal to its day only', async () => {
@@ -37,8 +37,8 @@ describe('selectBannerReminderKind', () => {
 
     store.dispatch(dismissReminder({ kind: 'diary', day: TEST_TODAY }));
 
-    expect(selectBannerReminderKind(store.getState(), TEST_TODAY, '21:00')).toBeNull();
-    expect(selectBannerReminderKind(store.getState(), '2027-03-10', '21:00')).toBe('diary');
+    expect(selectInAppReminderKind(store.getState(), TEST_TODAY, '21:00')).toBeNull();
+    expect(selectInAppReminderKind(store.getState(), '2027-03-10', '21:00')).toBe('diary');
   });
 });
 

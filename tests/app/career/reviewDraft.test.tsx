@@ -1,0 +1,53 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { PLAN_RECORDS } from '@/tests/support/coachFixtures';
+import { getStore, navigateTo, renderApp, terminateApp } from '@/tests/support/renderApp';
+import { flushPromises } from '@/tests/support/waitUntil';
+
+async function pressControl(label: string) {
+  fireEvent.press(await screen.findByLabelText(label));
+  await act(flushPromises);
+}
+
+async function openMilestonesStep() {
+  await navigateTo('PlanReview');
+  await pressControl('Continue');
+  await pressControl('Continue');
+}
+
+async function renderUnfinishedReview() {
+  const { services } = await renderApp({ records: PLAN_RECORDS });
+  await openMilestonesStep();
+  await pressControl('Add a milestone');
+  fireEvent.changeText(screen.getByLabelText('New milestone 1'), 'Secondment');
+  await act(flushPromises);
+  return services;
+}
+
+it('restores an unfinished review after termination', async () => {
+  const services = await renderUnfinishedReview();
+
+  await terminateApp();
+  await renderApp({ services });
+  await openMilestonesStep();
+
+  expect(screen.getByDisplayValue('Secondment')).toBeOnTheScreen();
+});
+
+it('keeps no draft of a finished review', async () => {
+  await renderUnfinishedReview();
+
+  await pressControl('Continue');
+  await pressControl('Finish review');
+
+  expect(getStore().getState().drafts).toEqual({});
+});
+
+it('keeps no draft of a discarded review', async () => {
+  await renderUnfinishedReview();
+
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  await waitFor(() => expect(getStore().getState().drafts).toEqual({}));
+});
