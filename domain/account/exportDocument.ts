@@ -4,9 +4,9 @@ import type { CollectionName, RecordOf } from '@/domain/records/collections';
 import type { ConcernItem } from '@/domain/tools/schemas';
 
 /** Increment it when a field is renamed or removed. */
-export const EXPORT_VERSION = 1;
+const EXPORT_VERSION = 1;
 
-export type RecordsByCollection = { [Name in CollectionName]: RecordOf<Name>[] };
+export type ExportedRecords = { [Name in CollectionName]: RecordOf<Name>[] };
 
 interface ExportMetadata {
   exportedAt: string;
@@ -21,7 +21,7 @@ interface ConcernSheet {
   influence: string[];
 }
 
-export interface ExportDocument extends ExportMetadata, RecordsByCollection {
+export interface ExportDocument extends ExportMetadata, ExportedRecords {
   format: 'steadway-export';
   version: number;
   careerPlans: (CareerPlan & { networkStrategy: string[] })[];
@@ -40,7 +40,7 @@ function groupConcernItems(items: readonly ConcernItem[]): ConcernSheet[] {
 
 /** Every record as stored, plus the lists that are stored as one record per item. */
 export function buildExportDocument(
-  records: RecordsByCollection,
+  records: ExportedRecords,
   metadata: ExportMetadata,
 ): ExportDocument {
   return {

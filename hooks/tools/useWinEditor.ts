@@ -29,11 +29,11 @@ const winFormSchema = winSchema
   .pick({ text: true, date: true, skillGapIds: true })
   .extend({ result: optionalTitleSchema, witness: optionalTitleSchema });
 
-type WinFields = z.output<typeof winFormSchema>;
+type WinFormValues = z.output<typeof winFormSchema>;
 
 interface WinEditor {
   isNew: boolean;
-  control: Control<z.input<typeof winFormSchema>, unknown, WinFields>;
+  control: Control<z.input<typeof winFormSchema>, unknown, WinFormValues>;
   discardDialogProps: DiscardDialogProps;
   submitWin: () => void;
   deleteWin: () => void;
@@ -60,7 +60,7 @@ export function useWinEditor(): WinEditor {
   const { isDirty } = useFormState({ control });
   const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
 
-  function saveWin(fields: WinFields): void {
+  function saveWin(fields: WinFormValues): void {
     // A win that another device has deleted in the meantime is added again.
     if (win && initialWin) {
       dispatch(saveRecord('wins', win.id, pickChangedFields(initialWin, fields)));

@@ -1,4 +1,4 @@
-import { buildExportDocument, type RecordsByCollection } from '@/domain/account/exportDocument';
+import { buildExportDocument, type ExportedRecords } from '@/domain/account/exportDocument';
 import { COLLECTION_NAMES } from '@/domain/records/collections';
 import { getToday } from '@/services/clock/clockService';
 import { selectSubscription } from '@/store/billing/billingSelectors';
@@ -14,7 +14,7 @@ export function exportAccountData(): AppThunk<Promise<void>> {
     const state = getState();
     const records = Object.fromEntries(
       COLLECTION_NAMES.map((collection) => [collection, selectRecords(state, collection)]),
-    ) as RecordsByCollection;
+    ) as ExportedRecords;
     const exportDocument = buildExportDocument(records, {
       exportedAt: clock.getNow().toISOString(),
       userId: state.lifecycle.uid,

@@ -7,7 +7,7 @@ import { selectRecord, selectRecords } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
 /** Null when no target is set. */
-export const selectHoursTarget = createSelector(
+const selectHoursTarget = createSelector(
   [(state: RootState) => selectRecord(state, 'hoursTargets', HOURS_TARGET_ID)],
   (target): ActiveHoursTarget | null =>
     target?.annualHours ? { ...target, annualHours: target.annualHours } : null,
