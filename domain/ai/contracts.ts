@@ -35,7 +35,7 @@ export const stepProposalSchema = z.object({
 });
 
 /** `repeated_text`: equal to an earlier step. `unchanged_schedule`: same minutes, day and task. */
-export const rejectionReasonSchema = z.enum(['repeated_text', 'unchanged_schedule']);
+const rejectionReasonSchema = z.enum(['repeated_text', 'unchanged_schedule']);
 
 export const coachStepRequestSchema = z.object({
   context: coachContextSchema,
@@ -47,7 +47,7 @@ export const coachStepRequestSchema = z.object({
 
 export const coachStepReplySchema = stepProposalSchema.extend({ isCrisisDetected: z.boolean() });
 
-export const chatTurnSchema = z.object({
+const chatTurnSchema = z.object({
   author: z.enum(['user', 'coach']),
   text: z.string().min(1).max(MAX_CHAT_MESSAGE_LENGTH),
 });

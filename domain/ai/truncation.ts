@@ -19,7 +19,7 @@ export function truncatePseudonymizedText(text: string, maxLength: number): stri
   return prefix.replace(TRAILING_FRAGMENT_PATTERN, '').trimEnd() + ELLIPSIS;
 }
 
-export function countJsonBytes(value: object): number {
+function countJsonBytes(value: object): number {
   return new TextEncoder().encode(JSON.stringify(value)).length;
 }
 

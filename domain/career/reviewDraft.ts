@@ -2,8 +2,8 @@ import { z } from 'zod/v3';
 
 import { reviewFormSchema } from './formSchemas';
 
-// A draft keeps text that is over its limit. It omits the next date, which depends on the day on
-// which the review is finished.
+// A draft keeps text that is over its limit. The next date is not restored, because it depends on
+// the day on which the review is finished.
 const reviewDraftSchema = reviewFormSchema.omit({ nextReviewAt: true }).extend({
   newMilestones: z.array(z.object({ title: z.string() })),
   note: z.string(),

@@ -12,7 +12,7 @@ const titleSchema = z.string().min(3).max(70);
 const sentenceSchema = z.string().min(20).max(200);
 const minutesSchema = z.number().int().min(5).max(90).multipleOf(5);
 
-export const catalogStepSchema = z
+const catalogStepSchema = z
   .object({
     text: sentenceSchema,
     minutes: minutesSchema,
@@ -29,14 +29,14 @@ export const catalogStepSchema = z
   })
   .refine((step) => step.smaller.minutes < step.minutes, 'smaller.minutes must be below minutes');
 
-export const milestoneTemplateSchema = z.object({
+const milestoneTemplateSchema = z.object({
   id: contentIdSchema,
   title: titleSchema,
   completionCriterion: sentenceSchema,
   steps: z.array(catalogStepSchema).min(3),
 });
 
-export const skillDefinitionSchema = z.object({
+const skillDefinitionSchema = z.object({
   id: contentIdSchema,
   name: titleSchema,
   rubric: z.object({ level1: sentenceSchema, level3: sentenceSchema, level5: sentenceSchema }),

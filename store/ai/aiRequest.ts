@@ -2,7 +2,7 @@ import type { AiCallableName, RejectionReason } from '@/domain/ai/contracts';
 import type { AiFailureReason } from '@/services/ai/aiService';
 
 /** Bounds automatic retries, so that they cannot use up the daily quota. */
-export const MAX_MODEL_FAILURE_COUNT = 3;
+const MAX_MODEL_FAILURE_COUNT = 3;
 
 export interface AiRequestKey<Name extends AiCallableName = AiCallableName> {
   kind: Name;

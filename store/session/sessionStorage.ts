@@ -1,6 +1,6 @@
 import type { StorageService } from '@/services/storage/storageService';
 
-export const ACTIVE_UID_KEY = 'session/uid';
+const ACTIVE_UID_KEY = 'session/uid';
 
 // The stored uid only lets launch skip the wait for Firebase Auth, which stays the authority.
 // A storage failure therefore delays the next launch and nothing more.

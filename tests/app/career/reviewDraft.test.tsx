@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PLAN_RECORDS } from '@/tests/support/coachFixtures';
 import { getStore, navigateTo, renderApp, terminateApp } from '@/tests/support/renderApp';
-import { flushPromises } from '@/tests/support/waitUntil';
+import { flushPromises, waitUntil } from '@/tests/support/waitUntil';
 
 async function pressControl(label: string) {
   fireEvent.press(await screen.findByLabelText(label));
@@ -45,9 +45,12 @@ it('keeps no draft of a finished review', async () => {
 
 it('keeps no draft of a discarded review', async () => {
   await renderUnfinishedReview();
+  const { drafts } = getStore().getState();
 
   await pressControl('Close');
   await pressControl('Discard');
+  // The dialog discards once it has finished closing.
+  await act(() => waitUntil(() => getStore().getState().drafts !== drafts));
 
-  await waitFor(() => expect(getStore().getState().drafts).toEqual({}));
+  expect(getStore().getState().drafts).toEqual({});
 });

@@ -25,9 +25,12 @@ describe.each(LEVEL_PAIRS)('the plan from %s to %s', (currentLevelId, targetLeve
     promotionDate: null,
   });
 
-  it('is complete', () => {
-    expect(plan.milestones.length).toBeGreaterThanOrEqual(4);
+  it('ends at the target level', () => {
     expect(plan.milestones.at(-1)?.levelId).toBe(targetLevelId);
+  });
+
+  it('is at least as large as one template', () => {
+    expect(plan.milestones.length).toBeGreaterThanOrEqual(4);
     expect(plan.skillGaps.length).toBeGreaterThanOrEqual(6);
     expect(plan.networkStrategy.length).toBeGreaterThanOrEqual(4);
   });

@@ -1,5 +1,3 @@
-import { setMaxListeners } from 'node:events';
-
 import { configure } from '@testing-library/react-native';
 
 import { isLibraryTimerWarning } from './isLibraryTimerWarning';
@@ -25,8 +23,5 @@ const logError = console.error;
 console.error = (...values) => {
   if (!isLibraryTimerWarning(values)) logError(...values);
 };
-
-// A pull adds one abort listener per collection, and Node warns above 10.
-setMaxListeners(50);
 
 configure({ asyncUtilTimeout: 20_000 });
