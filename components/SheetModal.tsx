@@ -6,7 +6,7 @@ import {
   ActionsheetDragIndicatorWrapper,
 } from '@gluestack-ui/themed';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { IconButton } from '@/components/IconButton';
+import { SheetScrollView } from '@/components/SheetScrollView';
 import { translate } from '@/i18n/translate';
 import { spacing } from '@/theme/spacing';
 
@@ -83,13 +84,7 @@ export function SheetModal({
               </HStack>
             </Header>
             {isScrollable ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}
-              >
-                {body}
-              </ScrollView>
+              <SheetScrollView contentStyle={styles.body}>{body}</SheetScrollView>
             ) : (
               <View style={[styles.body, styles.staticBody]}>{body}</View>
             )}
