@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { LevelFields } from '@/components/settings/LevelFields';
 import { ProfessionFields } from '@/components/settings/ProfessionFields';
 import { useProfileEditor } from '@/hooks/settings/useProfileEditor';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { translate } from '@/i18n/translate';
 
 type EditorStep = 'profession' | 'levels';
@@ -18,6 +19,7 @@ export function CareerTrackEditor({ initialStep }: { initialStep: EditorStep }):
   const [step, setStep] = useState(initialStep);
   const currentLevel = useWatch({ control: form.control, name: 'currentLevel' });
   const needsLevelsStep = step === 'profession' && currentLevel === '';
+  useAndroidBack(step !== initialStep, () => setStep(initialStep));
 
   async function openLevelsStep(): Promise<void> {
     if (await form.trigger(['pqeYears', 'ladder', 'areas', 'typedArea'])) setStep('levels');

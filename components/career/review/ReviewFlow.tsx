@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import type { CareerPlan } from '@/domain/career/schemas';
 import { REVIEW_STEPS, useReviewFlow } from '@/hooks/career/useReviewFlow';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { translate } from '@/i18n/translate';
 
@@ -20,6 +21,7 @@ export function ReviewFlow({ plan }: { plan: CareerPlan }): ReactElement {
   const stepNumber = REVIEW_STEPS.indexOf(step) + 1;
   const title = translate(`career.review.steps.${step}`);
   useAnnouncement(title);
+  useAndroidBack(step !== 'summary', showPreviousStep);
 
   return (
     <Screen

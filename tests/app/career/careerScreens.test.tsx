@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { selectPlanMilestones } from '@/store/career/careerSelectors';
 import { selectRecords } from '@/store/records/recordSelectors';
@@ -109,6 +110,18 @@ describe('Career', () => {
 
     expect(screen.queryByText('Keep this to 200 characters or fewer.')).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    it('shows the previous review step on the hardware back button', async () => {
+      await renderApp({ records });
+      await navigateTo('PlanReview');
+      await pressControl('Continue');
+
+      act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.getByText(/step 1 of 4/i)).toBeOnTheScreen();
+    });
+  }
 
   it('asks before discarding a review with a changed rating', async () => {
     await renderApp({ records });
