@@ -32,7 +32,7 @@ const OPTIONS_BY_ACCOUNT: Record<string, TestOptions> = {
 let consoleMessages: string[] = [];
 
 function recordMessage(...values: unknown[]) {
-  if (!isLibraryTimerWarning(values)) consoleMessages.push(format(...values));
+  if (!isLibraryTimerWarning(values[0])) consoleMessages.push(format(...values));
 }
 
 beforeEach(() => {

@@ -16,7 +16,8 @@ function getFirstId(collection: CollectionName) {
   return record.id;
 }
 
-const proposedStep = buildCoachStep({ milestoneId: getFirstId('milestones') });
+const activeMilestone = demoRecords.milestones.find(({ status }) => status === 'active');
+const proposedStep = buildCoachStep({ milestoneId: activeMilestone?.id });
 const unconfirmedEntry = buildDiaryEntry({ status: 'analysed' });
 const { currentLevel, targetLevel } = buildLawyerProfile();
 

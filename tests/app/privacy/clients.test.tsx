@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { saveRecord } from '@/store/records/recordActions';
 import { buildClient } from '@/tests/support/builders/privacy';
+import { fillField, pressControl } from '@/tests/support/onboardingActions';
 import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
 
 const client = buildClient({ name: 'Northwind' });
@@ -12,16 +13,20 @@ async function openEditor(buttonName: string | RegExp) {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: buttonName })));
 }
 
-function submitName(name: string) {
-  fireEvent.changeText(screen.getByLabelText('Client name'), name);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+async function submitName(name: string) {
+  await fillField('Client name', name);
+  await pressControl('button', 'Save');
 }
 
 it('lists a new client once after a double tap on Save', async () => {
   await openEditor('Add a client');
+  await fillField('Client name', 'Veldora');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  submitName('Veldora');
-  submitName('Veldora');
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
 
   expect(await screen.findByText('Client-B')).toBeOnTheScreen();
   expect(screen.getByText('2 clients')).toBeOnTheScreen();
@@ -30,7 +35,7 @@ it('lists a new client once after a double tap on Save', async () => {
 it('refuses a name that is already listed', async () => {
   await openEditor('Add a client');
 
-  submitName('NORTH WIND');
+  await submitName('NORTH WIND');
 
   expect(await screen.findByText('That name is already on your list.')).toBeOnTheScreen();
 });
@@ -39,7 +44,7 @@ it('keeps the old name and an alias that arrived during a rename', async () => {
   await openEditor(/Northwind/);
   act(() => getStore().dispatch(saveRecord('clients', client.id, { aliases: ['NW'] })));
 
-  submitName('Veldora');
+  await submitName('Veldora');
 
   expect(await screen.findByText('NW, Northwind')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ it('shows a saved capacity in Settings', async () => {
 
   await submitCapacity('7,5');
 
-  expect(await screen.findByText(/7 h 30 min a day/)).toBeOnTheScreen();
+  expect(await screen.findByText(/capacity 7 h 30 min/)).toBeOnTheScreen();
 });
 
 it('names the valid range for a capacity outside it', async () => {

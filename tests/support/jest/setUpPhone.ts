@@ -21,7 +21,7 @@ jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: jest.fn(() => [t
 
 const logError = console.error;
 console.error = (...values) => {
-  if (!isLibraryTimerWarning(values)) logError(...values);
+  if (!isLibraryTimerWarning(values[0])) logError(...values);
 };
 
 configure({ asyncUtilTimeout: 20_000 });
