@@ -78,12 +78,12 @@ export function buildGenericSteps(milestoneTitle: string): CandidateStep[] {
       },
     },
     {
-      text: `Before you log off, go through the last month’s calendar and log each result that supports ${milestone} as a win.`,
+      text: `Before you log off, go through the last month’s calendar and add a win for each result that supports ${milestone}.`,
       rationale: 'Committees weigh dated examples, and the details fade within weeks.',
       minutes: 20,
       deepWork: false,
       smaller: {
-        text: `Before you log off, log one recent result that supports ${milestone} as a win.`,
+        text: `Before you log off, add one recent win that supports ${milestone}.`,
         minutes: 5,
       },
       embedded: {

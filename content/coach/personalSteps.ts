@@ -4,17 +4,17 @@ import type { CandidateStep } from '@/domain/coach/builtInCoach';
 /** A step for a `skill` that no win is tagged with. */
 export function buildEvidenceStep(skill: string): CandidateStep {
   return {
-    text: `Before you log off, find the best recent example of “${skill}” in your sent mail. Log it as a win, with the result and who saw it.`,
+    text: `Before you log off, find the best recent example of “${skill}” in your sent mail. Add it as a win, with the result and who saw it.`,
     rationale:
       'Your case has no evidence for this yet, and a committee can only weigh what it is shown.',
     minutes: 15,
     deepWork: false,
     smaller: {
-      text: `Before you log off, log one sentence about a time when you showed “${skill}”, as a win.`,
+      text: `Before you log off, add a one-sentence win about a time when you showed “${skill}”.`,
       minutes: 5,
     },
     embedded: {
-      text: `During {task}, look for one moment that shows “${skill}”, and log it as a win afterwards.`,
+      text: `During {task}, look for one moment that shows “${skill}”, and add it as a win afterwards.`,
       minutes: 5,
     },
   };

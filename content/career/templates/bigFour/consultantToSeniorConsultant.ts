@@ -191,7 +191,7 @@ export const CONSULTANT_TO_SENIOR_CONSULTANT: PlanTemplate = {
           minutes: 15,
           deepWork: false,
           rationale:
-            'The meeting looks for the words "already at the next grade". Ask the question that produces them.',
+            'The promotion meeting looks for feedback that says "already at the next grade", so ask about exactly that.',
           skill: CONSULTING_SKILLS.sponsorship.name,
           smaller: { text: 'Send one feedback request for your most recent project.', minutes: 5 },
           embedded: {

@@ -216,7 +216,8 @@ export const DIRECTOR_TO_PARTNER: PlanTemplate = {
           text: 'A month before the deadline, ask your finance lead to test your plan without its largest client.',
           minutes: 30,
           deepWork: false,
-          rationale: 'The panel will ask this, and expects you to know the figure.',
+          rationale:
+            'The panel will test how safe your revenue is, and expects you to know the figures.',
           skill: CONSULTING_SKILLS.economics.name,
           smaller: {
             text: 'Mark each figure in your case as signed, proposed or hoped for.',

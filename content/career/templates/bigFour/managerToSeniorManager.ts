@@ -139,7 +139,7 @@ export const MANAGER_TO_SENIOR_MANAGER: PlanTemplate = {
           minutes: 30,
           deepWork: false,
           rationale:
-            'Their answer is the next engagement, while there is still time to find a budget.',
+            'What stays unsolved is the next engagement, best raised while there is time to find a budget.',
           skill: CONSULTING_SKILLS.clientRelationships.name,
           smaller: {
             text: 'Write down three problems that this engagement will leave unsolved.',

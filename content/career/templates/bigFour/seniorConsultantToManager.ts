@@ -97,7 +97,7 @@ export const SENIOR_CONSULTANT_TO_MANAGER: PlanTemplate = {
           minutes: 30,
           deepWork: false,
           rationale:
-            'A partner signs for these, and will only promote someone whom they trust to get them right.',
+            'A partner signs for scope and risk, and will only promote someone whom they trust to get them right.',
           skill: CONSULTING_SKILLS.riskAndQuality.name,
           smaller: {
             text: 'Read your current engagement letter, and note the scope and the exclusions.',
@@ -252,7 +252,7 @@ export const SENIOR_CONSULTANT_TO_MANAGER: PlanTemplate = {
           text: 'Six weeks before nominations, send your coach a page with one example each of leading people, running a budget and winning work.',
           minutes: 45,
           deepWork: true,
-          rationale: 'A case with a gap in one of the three is the easiest to put off for a year.',
+          rationale: 'A case with a gap in its evidence is the easiest to put off for a year.',
           skill: CONSULTING_SKILLS.storylining.name,
           smaller: {
             text: 'Write one example of manager-level work, with a figure and a witness.',

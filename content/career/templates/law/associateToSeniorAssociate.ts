@@ -45,7 +45,8 @@ export const ASSOCIATE_TO_SENIOR_ASSOCIATE: PlanTemplate = {
           text: 'This week, get the competency framework from HR and write one matter beside each senior associate criterion. Mark those left blank.',
           minutes: 30,
           deepWork: true,
-          rationale: 'The blanks show which work to ask for while there is still time to get it.',
+          rationale:
+            'Criteria that you cannot yet show tell you which work to ask for while there is still time.',
           skill: LAW_SKILLS.partnerSupport.name,
           smaller: {
             text: 'Email HR for the senior associate criteria and the date when nominations close.',
@@ -171,7 +172,7 @@ export const ASSOCIATE_TO_SENIOR_ASSOCIATE: PlanTemplate = {
           minutes: 40,
           deepWork: true,
           rationale:
-            'It saves you the same explanation every rotation, and counts as a contribution to the firm.',
+            'Written guidance saves you the same explanation every rotation, and counts as a contribution to the firm.',
           skill: LAW_SKILLS.supervision.name,
           smaller: {
             text: "List the five mistakes that you correct most often in trainees' work.",

@@ -61,7 +61,7 @@ export const SENIOR_ASSOCIATE_TO_COUNSEL: PlanTemplate = {
           minutes: 25,
           deepWork: false,
           rationale:
-            'Pitch teams choose specialists from these profiles, often without asking anyone.',
+            'Pitch teams choose specialists from a few lines of profile, often without asking anyone.',
           skill: LAW_SKILLS.specialism.name,
           smaller: {
             text: 'Write one sentence that says what you do, and for which clients.',
@@ -155,7 +155,7 @@ export const SENIOR_ASSOCIATE_TO_COUNSEL: PlanTemplate = {
           minutes: 15,
           deepWork: false,
           rationale:
-            'Partners need reasons to contact clients, and you meet ten people who may need you.',
+            'Partners need reasons to contact clients, and at a session you meet ten people who may need you.',
           skill: LAW_SKILLS.marketProfile.name,
           smaller: {
             text: 'Send one relationship partner a title for a client training session.',
@@ -223,7 +223,7 @@ export const SENIOR_ASSOCIATE_TO_COUNSEL: PlanTemplate = {
           minutes: 20,
           deepWork: false,
           rationale:
-            'The billing system credits these fees to others, so only your own record will show them.',
+            'The billing system credits referred fees to others, so only your own record will show them.',
           skill: LAW_SKILLS.partnerSupport.name,
           smaller: {
             text: 'Tell the last partner who referred a question to you how it turned out.',

@@ -34,7 +34,8 @@ export const SENIOR_ASSOCIATE_TO_PARTNER: PlanTemplate = {
           text: 'After your next call with the lead partner, ask for five minutes on what the committee expects of a business case.',
           minutes: 10,
           deepWork: false,
-          rationale: 'It tells you the real test, and tells them that you intend to take it.',
+          rationale:
+            'Asking about the criteria shows you the real test, and shows the firm that you intend to take it.',
           skill: LAW_SKILLS.practiceStrategy.name,
           smaller: {
             text: "Email HR for the partnership criteria and this year's timetable.",
@@ -66,7 +67,7 @@ export const SENIOR_ASSOCIATE_TO_PARTNER: PlanTemplate = {
           minutes: 30,
           deepWork: true,
           rationale:
-            'They show where the firm is really investing, whatever its strategy paper says.',
+            'Recent promotions show where the firm is really investing, whatever its strategy paper says.',
           skill: LAW_SKILLS.practiceStrategy.name,
           smaller: {
             text: 'Read the latest promotion announcement and count the new partners by group.',

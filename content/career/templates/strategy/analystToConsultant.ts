@@ -59,7 +59,7 @@ export const ANALYST_TO_CONSULTANT: PlanTemplate = {
           minutes: 30,
           deepWork: false,
           rationale:
-            'Experienced people know where errors hide. Their first three tests become your checklist.',
+            'Most model errors show up under a few simple tests, and those become your checklist.',
           skill: CONSULTING_SKILLS.analysis.name,
           smaller: {
             text: "Set your model's main input to zero, then double it, and see whether the results make sense.",

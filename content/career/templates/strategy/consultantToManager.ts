@@ -86,7 +86,7 @@ export const CONSULTANT_TO_MANAGER: PlanTemplate = {
           minutes: 15,
           deepWork: false,
           rationale:
-            'It frees your manager, and gives the committee evidence that you get results through others.',
+            'Developing an analyst frees your manager, and gives the committee evidence that you get results through others.',
           skill: CONSULTING_SKILLS.coaching.name,
           smaller: {
             text: 'Ask the analyst on your team what they most want to learn on this project.',
@@ -169,7 +169,7 @@ export const CONSULTANT_TO_MANAGER: PlanTemplate = {
           minutes: 30,
           deepWork: false,
           rationale:
-            'The decisions are made in these briefings, and a manager has to be able to run them.',
+            'Decisions are made in the briefings before the meeting, and a manager has to be able to run them.',
           skill: CONSULTING_SKILLS.presenting.name,
           smaller: {
             text: "Write down each steering committee member's likeliest objection.",
@@ -247,7 +247,8 @@ export const CONSULTANT_TO_MANAGER: PlanTemplate = {
           text: 'After the next partner review, ask the partner: would you staff me as your manager tomorrow, and if not, why not?',
           minutes: 15,
           deepWork: false,
-          rationale: 'That is the question that the committee will ask them.',
+          rationale:
+            'The committee will ask this partner whether you are ready. Hear the answer first.',
           skill: CONSULTING_SKILLS.sponsorship.name,
           smaller: {
             text: "Ask the partner's assistant for 15 minutes of feedback time this week.",

@@ -83,7 +83,7 @@ export const MANAGER_TO_PRINCIPAL: PlanTemplate = {
           minutes: 30,
           deepWork: false,
           rationale:
-            'Their answer is the next project, in their own words and while there is still budget.',
+            'What stays unsolved is the next project, best raised while there is still budget.',
           skill: CONSULTING_SKILLS.clientRelationships.name,
           smaller: {
             text: 'Write down the three problems that this project will leave unsolved.',
@@ -168,7 +168,8 @@ export const MANAGER_TO_PRINCIPAL: PlanTemplate = {
           text: 'Within a week of the next decision, won or lost, ask the buyer what settled it and share the answer with the partners.',
           minutes: 20,
           deepWork: false,
-          rationale: 'Few people ask. It improves the next bid and keeps the relationship open.',
+          rationale:
+            'Few people find out why a proposal won or lost, and knowing improves the next one.',
           skill: CONSULTING_SKILLS.selling.name,
           smaller: {
             text: "Read the practice's last winning proposal and note how it opens.",
@@ -244,7 +245,8 @@ export const MANAGER_TO_PRINCIPAL: PlanTemplate = {
           text: 'Six months before the committee, ask your evaluator what they would have to say against you if it met today.',
           minutes: 25,
           deepWork: false,
-          rationale: 'There is still time for one project that answers the objection.',
+          rationale:
+            'An objection that you hear early leaves time for one project that answers it.',
           skill: CONSULTING_SKILLS.sponsorship.name,
           smaller: {
             text: 'Ask your evaluator for a meeting, and for the date of the committee.',

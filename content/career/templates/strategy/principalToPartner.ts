@@ -44,7 +44,7 @@ export const PRINCIPAL_TO_PARTNER: PlanTemplate = {
           text: 'This month, meet one executive who has no project with you, and bring one idea about their own agenda.',
           minutes: 45,
           deepWork: false,
-          rationale: 'An adviser is someone they see when nothing is being sold.',
+          rationale: 'An adviser is someone executives hear from when nothing is being sold.',
           skill: CONSULTING_SKILLS.clientRelationships.name,
           smaller: {
             text: 'Send one executive a short, personal note on their latest results.',
@@ -83,7 +83,8 @@ export const PRINCIPAL_TO_PARTNER: PlanTemplate = {
           text: 'Before quarter end, list your projects as originated, co-sold or delivered, and confirm each with its senior partner.',
           minutes: 40,
           deepWork: true,
-          rationale: 'The evaluator will ask them the same question. Your versions have to match.',
+          rationale:
+            'The evaluator will ask partners what you sold. Your version and theirs have to match.',
           skill: CONSULTING_SKILLS.economics.name,
           smaller: {
             text: 'List the projects that would not have been sold without you.',
@@ -193,7 +194,7 @@ export const PRINCIPAL_TO_PARTNER: PlanTemplate = {
           minutes: 30,
           deepWork: false,
           rationale:
-            'Each can push only one or two people. You need to know whether you are one of them.',
+            'Each leader can push only one or two people. You need to know whether you are one of them.',
           skill: CONSULTING_SKILLS.sponsorship.name,
           smaller: {
             text: 'Ask your office head for half an hour on your election timing.',
