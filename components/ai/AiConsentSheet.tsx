@@ -20,9 +20,16 @@ interface AiConsentSheetProps {
   onClose: () => void;
   /** Called after the decision is saved. Not called when the sheet is dismissed. */
   onDecided?: (isGranted: boolean) => void;
+  /** Called once the sheet has gone, with or without a decision. */
+  onClosed?: () => void;
 }
 
-export function AiConsentSheet({ isOpen, onClose, onDecided }: AiConsentSheetProps): ReactElement {
+export function AiConsentSheet({
+  isOpen,
+  onClose,
+  onDecided,
+  onClosed,
+}: AiConsentSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { config } = useServices();
   const { isDemo } = useSession();
@@ -57,6 +64,7 @@ export function AiConsentSheet({ isOpen, onClose, onDecided }: AiConsentSheetPro
       title={translate('ai.consent.title')}
       description={translate('ai.consent.description', { provider: config.aiProviderName })}
       onClose={onClose}
+      onClosed={onClosed}
       footer={footer}
     >
       <IconText icon="paper-plane-outline" text={translate('ai.consent.sent')} />

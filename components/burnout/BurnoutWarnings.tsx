@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { PromptCard } from '@/components/home/PromptCard';
 import { useToday } from '@/context/ClockContext';
 import { calculateWeeklyRise, countHighDays } from '@/domain/burnout/warnings';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -19,26 +19,26 @@ export function BurnoutWarnings(): ReactElement {
   return (
     <>
       {warnings.includes('sustained_high') && (
-        <Banner
+        <PromptCard
+          isWarning
           icon="pulse-outline"
           title={translate('burnout.warnings.sustained_high.title')}
           message={translate('burnout.warnings.sustained_high.message', {
             count: countHighDays(scores, today),
           })}
-          actionLabel={translate('burnout.support.open')}
-          onAction={() => navigation.navigate('Support')}
+          onPress={() => navigation.navigate('Support')}
           onDismiss={() => dispatch(dismissWarning({ kind: 'sustained_high', today }))}
         />
       )}
       {warnings.includes('rising_trend') && (
-        <Banner
+        <PromptCard
+          isWarning
           icon="trending-up-outline"
           title={translate('burnout.warnings.rising_trend.title')}
           message={translate('burnout.warnings.rising_trend.message', {
             count: calculateWeeklyRise(scores, today),
           })}
-          actionLabel={translate('burnout.warnings.rising_trend.action')}
-          onAction={() => navigation.navigate('BurnoutHistory')}
+          onPress={() => navigation.navigate('BurnoutHistory')}
           onDismiss={() => dispatch(dismissWarning({ kind: 'rising_trend', today }))}
         />
       )}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { type CheckInFormOptions, useCheckInForm } from '@/hooks/burnout/useCheckInForm';
 import { formatDay } from '@/i18n/format';
@@ -18,12 +18,12 @@ export function CheckInForm(options: CheckInFormOptions): ReactElement {
   return (
     <Screen
       leading="close"
-      title={translate('burnout.checkIn.title')}
+      title={translate(`burnout.checkIn.slotTitles.${slot}`)}
       subtitle={formatDay(options.day, 'long')}
       actions={
-        <Chip
+        <IconButton
           icon="swap-horizontal"
-          label={translate(`burnout.checkIn.slots.${slot}`)}
+          variant="filled"
           accessibilityLabel={translate(`burnout.checkIn.switchFrom.${slot}`)}
           onPress={switchSlot}
         />

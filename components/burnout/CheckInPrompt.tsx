@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
+import { PromptCard } from '@/components/home/PromptCard';
 import { useToday } from '@/context/ClockContext';
 import { getDueCheckInSlot } from '@/domain/burnout/checkIns';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -12,23 +11,22 @@ import { selectRecordsOnDay } from '@/store/records/recordSelectors';
 
 import { SLOT_ICONS } from './slotIcons';
 
-/** Offers the check-in that is due, and renders nothing once it is done. */
+/** Offers the check-in that is due, until it is done or the day has a diary entry. */
 export function CheckInPrompt(): ReactElement | null {
   const navigation = useAppNavigation();
   const today = useToday();
   const time = useLocalTime();
   const checkIns = useAppSelector((state) => selectRecordsOnDay(state, 'checkIns', today));
+  const diaryEntries = useAppSelector((state) => selectRecordsOnDay(state, 'diaryEntries', today));
   const slot = getDueCheckInSlot(checkIns, time);
-  if (slot === null) return null;
+  if (slot === null || diaryEntries.length > 0) return null;
 
   return (
-    <RowGroup>
-      <Row
-        icon={SLOT_ICONS[slot]}
-        title={translate(`burnout.checkIn.slotTitles.${slot}`)}
-        subtitle={translate('burnout.checkIn.promptHint')}
-        onPress={() => navigation.navigate('CheckIn', { slot })}
-      />
-    </RowGroup>
+    <PromptCard
+      icon={SLOT_ICONS[slot]}
+      title={translate(`burnout.checkIn.slotTitles.${slot}`)}
+      message={translate('burnout.checkIn.promptHint')}
+      onPress={() => navigation.navigate('CheckIn', { slot })}
+    />
   );
 }

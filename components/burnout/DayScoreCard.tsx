@@ -56,7 +56,7 @@ export function DayScoreCard({ day, onPress }: DayScoreCardProps): ReactElement 
             <AppText variant="cardTitle">{translate('burnout.noScore')}</AppText>
           )}
           <AppText variant="secondary">
-            {band ? formatDay(day, 'long') : translate('burnout.noScoreHint')}
+            {band ? formatDay(day) : translate('burnout.noScoreHint')}
           </AppText>
         </VStack>
       </HStack>

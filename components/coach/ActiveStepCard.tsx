@@ -11,6 +11,8 @@ import { ReminderOffer } from '@/components/reminders/ReminderOffer';
 import { VStack } from '@/components/VStack';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
+import { useActivePause } from '@/hooks/pause/useActivePause';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 const ACTIONS_BY_STATE = {
   proposed: ProposalActions,
@@ -20,7 +22,12 @@ const ACTIONS_BY_STATE = {
 
 export function ActiveStepCard({ step }: { step: ActiveStep }): ReactElement {
   const isSubscribed = useIsSubscribed();
+  const isPaused = useActivePause() !== null;
+  const isShortWindow = useIsShortWindow();
   const Actions = ACTIONS_BY_STATE[step.state];
+  // In a short window the offer would push the step's text out of view. Home also has it.
+  const shouldOfferReminders =
+    isSubscribed && step.state === 'scheduled' && !isPaused && !isShortWindow;
 
   return (
     <>
@@ -34,7 +41,7 @@ export function ActiveStepCard({ step }: { step: ActiveStep }): ReactElement {
         </VStack>
         <ProvenanceRow record={step} />
       </ActiveStepFrame>
-      {isSubscribed && step.state === 'scheduled' && <ReminderOffer topic="steps" />}
+      {shouldOfferReminders && <ReminderOffer topic="steps" />}
     </>
   );
 }

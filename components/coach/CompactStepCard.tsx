@@ -9,11 +9,16 @@ import { HStack } from '@/components/HStack';
 import { VStack } from '@/components/VStack';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDuration } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
 
+const LINE_COUNTS = { proposed: 5, scheduled: 2, followup_due: 4 };
+const SHORT_WINDOW_LINE_COUNTS = { proposed: 3, scheduled: 2, followup_due: 2 };
+
 export function CompactStepCard({ step }: { step: ActiveStep }): ReactElement {
   const navigation = useAppNavigation();
+  const lineCounts = useIsShortWindow() ? SHORT_WINDOW_LINE_COUNTS : LINE_COUNTS;
   const isScheduled = step.state === 'scheduled';
 
   function openCoach(): void {
@@ -22,7 +27,7 @@ export function CompactStepCard({ step }: { step: ActiveStep }): ReactElement {
 
   return (
     <ActiveStepFrame step={step} onPress={isScheduled ? openCoach : undefined}>
-      <AppText variant="bodyStrong" numberOfLines={isScheduled ? 2 : 4}>
+      <AppText variant="bodyStrong" numberOfLines={lineCounts[step.state]}>
         {step.text}
       </AppText>
       {step.state === 'followup_due' && <FollowUpAnswers step={step} />}

@@ -1,18 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { BurnoutWarnings } from '@/components/burnout/BurnoutWarnings';
-import { CheckInPrompt } from '@/components/burnout/CheckInPrompt';
 import { DayScoreCard } from '@/components/burnout/DayScoreCard';
 import { HighScoreNotice } from '@/components/burnout/HighScoreNotice';
-import { HomeStepCard } from '@/components/coach/HomeStepCard';
+import { HomePrompts } from '@/components/home/HomePrompts';
 import { listContentStyle } from '@/components/Screen';
 import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectActiveWarnings, selectLastWeekScores } from '@/store/burnout/burnoutSelectors';
 
-import { PendingDiaryCard } from './PendingDiaryCard';
 import { RecentEntries } from './RecentEntries';
 import { TodayDiaryCard } from './TodayDiaryCard';
 
@@ -32,12 +29,11 @@ export function DiaryHome({ header }: { header: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="handled"
     >
       {header}
-      <HomeStepCard />
       <DayScoreCard day={scoreDay} onPress={() => navigation.navigate('BurnoutHistory')} />
-      <PendingDiaryCard />
-      <TodayDiaryCard />
-      <CheckInPrompt />
-      <BurnoutWarnings />
+      <View>
+        <TodayDiaryCard />
+        <HomePrompts />
+      </View>
       {!warnings.includes('sustained_high') && <HighScoreNotice day={scoreDay} />}
       <RecentEntries />
     </ScrollView>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { AiConsentSheet } from '@/components/ai/AiConsentSheet';
 import { Button } from '@/components/Button';
 import { HStack } from '@/components/HStack';
 import { ReplacementPreview } from '@/components/privacy/ReplacementPreview';
@@ -10,9 +11,10 @@ import { useAnalysisAvailability } from '@/hooks/diary/useAnalysisAvailability';
 import { useDiaryDraft } from '@/hooks/diary/useDiaryDraft';
 import type { Dictation } from '@/hooks/diary/useDictation';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
 import { getValidationMessage } from '@/i18n/validationMessages';
+import { selectAiConsent } from '@/store/ai/aiSelectors';
 import { submitDiary } from '@/store/diary/diaryThunks';
 
 import { DraftLayout } from './DraftLayout';
@@ -37,6 +39,8 @@ export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactEle
   const navigation = useAppNavigation();
   const { draft, hasText, answered, setAnswered, setTranscript } = useDiaryDraft();
   const willBeAnalysed = useAnalysisAvailability() === 'available';
+  const consent = useAppSelector(selectAiConsent);
+  const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
   const [wasSubmitRefused, setWasSubmitRefused] = useState(false);
   const emptyError = wasSubmitRefused ? translate('diary.draft.empty') : undefined;
 
@@ -44,6 +48,11 @@ export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactEle
     const entryId = dispatch(submitDiary());
     if (entryId === null) setWasSubmitRefused(true);
     else navigation.replace('DiaryEntry', { entryId });
+  }
+
+  function requestSubmit(): void {
+    if (hasText && willBeAnalysed && consent === 'undecided') setIsConsentSheetOpen(true);
+    else submitDraft();
   }
 
   return (
@@ -59,7 +68,7 @@ export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactEle
               onPress={onRecord}
             />
           )}
-          <Button flex label={translate('diary.draft.submit')} onPress={submitDraft} />
+          <Button flex label={translate('diary.draft.submit')} onPress={requestSubmit} />
         </HStack>
       }
     >
@@ -77,6 +86,11 @@ export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactEle
       />
       {willBeAnalysed && <ReplacementPreview text={draft.transcript} />}
       <QuestionChecklist answered={answered} onChange={setAnswered} />
+      <AiConsentSheet
+        isOpen={isConsentSheetOpen}
+        onClose={() => setIsConsentSheetOpen(false)}
+        onClosed={submitDraft}
+      />
     </DraftLayout>
   );
 }

@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { useServices } from '@/context/ServicesContext';
-import { getDefaultInputs } from '@/domain/burnout/checkIns';
 import { diaryConfirmationSchema, getEntryInputs } from '@/domain/diary/diaryForms';
 import { listDiaryWins } from '@/domain/diary/diaryWins';
 import type { DiaryEntry } from '@/domain/diary/schemas';
@@ -29,7 +28,8 @@ export function EntryConfirmation({ entry }: { entry: DiaryEntry }): ReactElemen
   const { haptics } = useServices();
   const dayCheckIns = useAppSelector((state) => selectRecordsOnDay(state, 'checkIns', entry.date));
   const { control, formState, handleSubmit } = useZodForm(diaryConfirmationSchema, {
-    inputs: getEntryInputs(entry, getDefaultInputs(dayCheckIns)),
+    // A check-in of the same day is a better starting value than the middle of the scale.
+    inputs: getEntryInputs(entry, dayCheckIns[0]),
     wins: listDiaryWins(entry),
     progress: entry.progress,
   });

@@ -6,17 +6,25 @@ import { Card } from '@/components/Card';
 import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { translate } from '@/i18n/translate';
 import { selectTodayDiaryStatus } from '@/store/diary/diarySelectors';
 
 export function TodayDiaryCard(): ReactElement {
   const navigation = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
   const today = useToday();
   const status = useAppSelector((state) => selectTodayDiaryStatus(state, today));
 
   return (
-    <Card leadIn={translate('diary.home.today')} title={translate(`diary.home.${status}.title`)}>
-      <AppText variant="secondary">{translate(`diary.home.${status}.hint`)}</AppText>
+    <Card
+      gap="xs"
+      leadIn={translate('diary.home.today')}
+      title={translate(`diary.home.${status}.title`)}
+    >
+      {!isShortWindow && (
+        <AppText variant="secondary">{translate(`diary.home.${status}.hint`)}</AppText>
+      )}
       <Button
         icon="mic-outline"
         variant={status === 'recorded' ? 'secondary' : 'primary'}

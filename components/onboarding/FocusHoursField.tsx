@@ -49,7 +49,7 @@ export function FocusHoursField({ form }: { form: ProfileForm }): ReactElement {
         ))}
       </HStack>
       <Field hint={describeWindow(start.value, end.value)} error={end.error}>
-        <HStack gap="sm" align="flex-start">
+        <HStack gap="sm" align="flex-end">
           <VStack flex>
             <TimeField
               label={translate('onboarding.focusHours.start')}

@@ -39,6 +39,7 @@ export function PauseReturnCard({ pause, canRequestStep }: PauseReturnCardProps)
   return (
     <Card
       variant="featured"
+      gap="xs"
       leadIn={translate('pause.return.leadIn')}
       title={translate(`pause.return.${pause.reason}`)}
     >

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { PromptCard } from '@/components/home/PromptCard';
 import { useToday } from '@/context/ClockContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { translate } from '@/i18n/translate';
 import { selectCarryOverTasks } from '@/store/planner/plannerSelectors';
 
-import { AgendaNotice } from './AgendaNotice';
 import { CarryOverSheet } from './CarryOverSheet';
 
 export function CarryOverOffer(): ReactElement | null {
@@ -16,11 +16,11 @@ export function CarryOverOffer(): ReactElement | null {
 
   return (
     <>
-      <AgendaNotice
+      <PromptCard
         icon="arrow-redo-outline"
+        title={translate('planner.carryOver.open')}
         message={translate('planner.carryOver.offer', { count: tasks.length })}
-        actionLabel={translate('planner.carryOver.open')}
-        onAction={() => setIsSheetOpen(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <CarryOverSheet tasks={tasks} onClose={() => setIsSheetOpen(false)} />}
     </>

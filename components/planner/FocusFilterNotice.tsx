@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { HStack } from '@/components/HStack';
+import { Icon } from '@/components/Icon';
+import { TextLink } from '@/components/TextLink';
 import type { FocusFilter } from '@/hooks/planner/useAgenda';
 import { translate } from '@/i18n/translate';
-
-import { AgendaNotice } from './AgendaNotice';
+import { spacing } from '@/theme/spacing';
 
 export function FocusFilterNotice({
   isEnabled,
@@ -13,11 +17,19 @@ export function FocusFilterNotice({
   const filterState = isEnabled ? 'enabled' : 'disabled';
 
   return (
-    <AgendaNotice
-      icon={isEnabled ? 'eye-off-outline' : 'eye-outline'}
-      message={translate(`planner.focusFilter.${filterState}.message`, { count: taskCount })}
-      actionLabel={translate(`planner.focusFilter.${filterState}.action`)}
-      onAction={toggleFilter}
-    />
+    <HStack style={styles.notice}>
+      <Icon name={isEnabled ? 'eye-off-outline' : 'eye-outline'} size={16} color="textSecondary" />
+      <AppText variant="secondary" flex>
+        {translate(`planner.focusFilter.${filterState}.message`, { count: taskCount })}
+      </AppText>
+      <TextLink
+        label={translate(`planner.focusFilter.${filterState}.action`)}
+        onPress={toggleFilter}
+      />
+    </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.xxs },
+});

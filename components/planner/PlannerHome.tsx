@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { HomePrompts } from '@/components/home/HomePrompts';
 import { listContentStyle } from '@/components/Screen';
 import { VStack } from '@/components/VStack';
 import { useToday } from '@/context/ClockContext';
@@ -42,7 +43,7 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
         renderItem={({ item }) => <AgendaRow item={item} currentMinute={currentMinute} />}
         ListHeaderComponent={
           <>
-            <VStack style={styles.summary}>
+            <VStack>
               {header}
               <WeekStrip
                 weekLoads={weekLoads}
@@ -51,12 +52,15 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
                 onAddTask={addTask}
               />
               {dayLoad && <CapacityBar load={dayLoad} onEditMeetingTime={editMeetingTime} />}
-              <ContextCard />
             </VStack>
-            {day === today && <CarryOverOffer />}
+            <HomePrompts>
+              {day === today && <CarryOverOffer />}
+              <ContextCard />
+            </HomePrompts>
             {focusFilter && <FocusFilterNotice {...focusFilter} />}
           </>
         }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done-outline"
@@ -82,6 +86,6 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   // Rows space themselves, so that the timeline's border is continuous.
   content: { gap: spacing.none },
-  summary: { marginBottom: spacing.xxs },
+  header: { marginBottom: spacing.xxs },
   footer: { marginTop: spacing.sm },
 });

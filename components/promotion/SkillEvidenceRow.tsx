@@ -20,10 +20,10 @@ export function SkillEvidenceRow({ skillGap, wins }: SkillEvidence): ReactElemen
         accessibilityLabel={translate('promotion.addEvidence', { skill })}
         trailing={
           <AppText variant="label" color="accent">
-            {translate('tools.wins.add')}
+            {translate('common.add')}
           </AppText>
         }
-        hasChevron={false}
+
         onPress={() => navigation.navigate('WinEditor', { skillGapId })}
       />
     );

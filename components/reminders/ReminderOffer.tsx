@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { PromptCard } from '@/components/home/PromptCard';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import {
@@ -35,12 +35,11 @@ export function ReminderOffer({ topic }: { topic: ReminderTopic }): ReactElement
 
   if (isDecided || isDemo) return null;
   return (
-    <Banner
-      tone="neutral"
+    <PromptCard
       icon="notifications-outline"
+      title={translate('reminders.offer.accept')}
       message={translate(`reminders.offer.${topic}`)}
-      actionLabel={translate('reminders.offer.accept')}
-      onAction={acceptOffer}
+      onPress={acceptOffer}
       onDismiss={() => dispatch(disableReminders(kinds))}
     />
   );

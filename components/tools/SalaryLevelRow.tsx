@@ -25,8 +25,8 @@ export function SalaryLevelRow({ level, band, ticks, marker }: SalaryLevelRowPro
 
   return (
     <VStack gap="xxs" accessible accessibilityHint={medianHint}>
-      <HStack>
-        <HStack flex wrap>
+      <HStack justify="space-between" wrap>
+        <HStack wrap style={{ flexShrink: 1 }}>
           <AppText variant="label" color={marker ? 'textPrimary' : 'textSecondary'}>
             {level.label}
           </AppText>

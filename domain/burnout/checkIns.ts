@@ -44,7 +44,7 @@ export function getDueCheckInSlot(
 }
 
 /** Sleep is the same all day, so it is taken from a check-in that the day already has. */
-export function getDefaultInputs(dayCheckIns: readonly CheckIn[]): BurnoutInputs {
+function getDefaultInputs(dayCheckIns: readonly CheckIn[]): BurnoutInputs {
   return { ...DEFAULT_INPUTS, sleepHours: dayCheckIns[0]?.sleepHours ?? DEFAULT_INPUTS.sleepHours };
 }
 

@@ -1,6 +1,6 @@
 export const burnout = {
   score: 'Burnout score',
-  noScore: 'No score yet',
+  noScore: 'No recent score',
   noScoreHint: 'A check-in or a diary gives you one.',
   scoreSummary: 'Burnout score %{score} out of 100, %{band}, %{day}',
   bands: { low: 'Low', elevated: 'Elevated', high: 'High' },
@@ -48,11 +48,10 @@ export const burnout = {
 
   checkIn: {
     title: 'Check-in',
-    slots: { morning: 'Morning', evening: 'Evening' },
     slotTitles: { morning: 'Morning check-in', evening: 'Evening check-in' },
     switchFrom: {
-      morning: 'Morning. Switch to the evening check-in',
-      evening: 'Evening. Switch to the morning check-in',
+      morning: 'Switch to the evening check-in',
+      evening: 'Switch to the morning check-in',
     },
     promptHint: 'Four sliders, about 30 seconds',
     note: 'Note (optional)',
@@ -76,14 +75,12 @@ export const burnout = {
 
   warnings: {
     rising_trend: {
-      title: 'Your score is rising',
-      message: 'It has climbed %{count} points within the last seven days.',
-      action: 'See what is behind it',
+      title: 'Your burnout score is rising',
+      message: 'Up %{count} points in a week. See why.',
     },
     sustained_high: {
       title: 'Your score has stayed high',
-      message:
-        'It was high on %{count} of the last seven days. Speaking to a professional can help.',
+      message: 'High on %{count} of 7 days. Find support.',
     },
   },
 

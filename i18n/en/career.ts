@@ -159,6 +159,8 @@ export const career = {
     dueTitle: 'Your review is due',
     dueMessage: 'About ten minutes to look back and adjust the plan.',
     dueAction: 'Start the review',
+    promptTitle: 'Quarterly review due',
+    promptMessage: 'About ten minutes',
     stepCount: 'Quarterly review, step %{stepNumber} of %{stepCount}',
     steps: {
       summary: 'Look back',
@@ -168,7 +170,7 @@ export const career = {
     },
     period: 'Since %{date}',
     stepsDone: 'Steps done',
-    missedSteps: 'No time for %{count}',
+    missedSteps: '%{count} did not fit',
     wins: 'Wins',
     burnout: 'Burnout',
     burnoutAverage: {

@@ -3,6 +3,7 @@ export const home = {
   mode: { label: 'Home mode', planner: 'Planner', diary: 'Diary' },
   notes: 'Notes',
   settings: 'Settings',
+  dismissPrompt: 'Dismiss: %{title}',
   quickAdd: {
     open: 'Quick add',
     title: 'Add',

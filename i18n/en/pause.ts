@@ -21,9 +21,9 @@ export const pause = {
   },
   return: {
     leadIn: 'Welcome back',
-    crunch: 'What went well during the crunch?',
-    leave: 'Any wins from around your time off?',
-    message: 'Note anything since %{day} while you still remember it.',
+    crunch: 'Any wins from the crunch?',
+    leave: 'Any wins to catch up on?',
+    message: 'Note them while you still remember.',
     winCount: { one: '1 win added since %{day}.', other: '%{count} wins added since %{day}.' },
     getStep: 'Get one small step',
   },

@@ -13,7 +13,7 @@ export const promotion = {
   addEvidence: 'Add a win for %{skill}',
   latestEvidence: 'Latest on %{day}',
   untaggedWins: { one: '1 win to tag', other: '%{count} wins to tag' },
-  untaggedHint: 'Choose the skills that each one shows',
+  untaggedHint: 'Tagged wins count as evidence',
   addCriterionHint: 'As on your appraisal form',
   exportAction: 'Export the case',
   export: {

@@ -2,7 +2,7 @@ export const sync = {
   notSynced: 'Not synced',
   pending: 'Waiting to sync',
   notices: {
-    offline: 'You are offline. Changes are saved on this phone and will sync later.',
+    offline: 'You are offline. Changes will sync later.',
     unreachable: 'Steadway cannot be reached. Changes are saved on this phone and will sync later.',
     refused: {
       one: 'One change could not be added to your account. It is still on this phone.',

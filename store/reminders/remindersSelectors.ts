@@ -23,8 +23,8 @@ import {
 
 const REVIEW_OFFER_LEAD_DAY_COUNT = 14;
 
-/** Home has a card of its own for a due follow-up or check-in, so those kinds need no banner. */
-export type InAppReminderKind = Extract<ReminderKind, 'step' | 'diary' | 'review'>;
+/** Home has a card of its own for a due follow-up, check-in or review. */
+export type InAppReminderKind = Extract<ReminderKind, 'step' | 'diary'>;
 
 const selectScheduledSteps = createSelector(
   [(state: RootState) => selectRecords(state, 'coachSteps')],
@@ -62,7 +62,7 @@ export function selectInAppReminderKind(
   const dueKinds = listDueReminderKinds(selectReminderInputs(state, today), today, localTime);
   return (
     dueKinds
-      .filter((kind) => kind === 'step' || kind === 'diary' || kind === 'review')
+      .filter((kind) => kind === 'step' || kind === 'diary')
       .find((kind) => !selectIsReminderDismissed(state, { kind, day: today })) ?? null
   );
 }

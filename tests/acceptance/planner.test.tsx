@@ -37,7 +37,7 @@ it("Acceptance check 10: the lock-screen text for today's step omits the task ti
   };
   const { services } = await renderAppOnEmulators({ records, now: `${TEST_TODAY}T07:00:00.000Z` });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Remind me' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Turn on reminders' }));
 
   const notifications = services.notifications.getScheduledNotifications();
   expect(notifications).toMatchObject([

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getCheckInId } from '@/domain/burnout/checkIns';
 import type { CheckIn } from '@/domain/burnout/schemas';
@@ -41,10 +41,9 @@ it('removes the rising-trend warning from Home when it is dismissed', async () =
       checkIns: [buildPastCheckIn(6, { workload: 0 }), buildPastCheckIn(0, { workload: 5 })],
     },
   });
-  await screen.findByText('Your score is rising');
+  await screen.findByText('Your burnout score is rising');
 
-  const warning = within(screen.UNSAFE_getByProps({ title: 'Your score is rising' }));
-  fireEvent.press(warning.getByRole('button', { name: 'Dismiss' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss: Your burnout score is rising' }));
 
-  expect(screen.queryByText('Your score is rising')).toBeNull();
+  expect(screen.queryByText('Your burnout score is rising')).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { DiaryEntry } from '@/domain/diary/schemas';
+import { buildCheckIn } from '@/tests/support/builders/burnout';
 import { buildDiaryEntry } from '@/tests/support/builders/diary';
 import { buildLawyerProfile } from '@/tests/support/builders/profile';
 import { setBurnoutSliders } from '@/tests/support/burnoutSliders';
@@ -49,6 +50,16 @@ it('lets a lapsed user set the inputs and a win by hand', async () => {
   expect(screen.getByRole('button', { name: 'Closed the deal' })).toBeOnTheScreen();
 });
 
+it('starts inputs that the diary lacks from the day’s check-in', async () => {
+  const checkIns = [buildCheckIn(INPUTS_SCORING_82)];
+  await renderApp({ subscription: 'expired', records: { checkIns } });
+  await submitTypedDiary();
+
+  await pressControl('button', 'Confirm');
+
+  expect(await screen.findByText('82')).toBeOnTheScreen();
+});
+
 it('offers the sliders to a user who does not want to wait for the analysis', async () => {
   const { services } = await renderApp();
   services.ai.deferReplies();
@@ -65,7 +76,6 @@ it('sends nothing when AI processing is declined for the first diary', async () 
   });
   await submitTypedDiary();
 
-  await pressControl('button', 'Review and choose');
   await pressControl('button', 'Continue without AI');
 
   expect(await screen.findByLabelText('How is your energy?')).toBeOnTheScreen();

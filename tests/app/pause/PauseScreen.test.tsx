@@ -22,7 +22,7 @@ it('asks for wins and offers one small step on return', async () => {
       pauses: [buildPause({ startDay: '2027-03-01', resumeDay: TEST_TODAY })],
     },
   });
-  await screen.findByText('What went well during the crunch?');
+  await screen.findByText('Any wins from the crunch?');
 
   await userEvent.press(screen.getByText('Get one small step'));
 

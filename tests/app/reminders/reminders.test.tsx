@@ -23,7 +23,7 @@ describe('enabling reminders', () => {
   it('is offered on Home once a step is scheduled', async () => {
     const { services } = await renderApp({ records });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Remind me' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Turn on reminders' }));
 
     expect(services.notifications.getScheduledNotifications()).toMatchObject([
       { kind: 'followUp' },
@@ -34,9 +34,9 @@ describe('enabling reminders', () => {
     const { services } = await renderApp({ records });
     services.notifications.setPromptResult('denied');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Remind me' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Turn on reminders' }));
 
-    expect(await screen.findByText('Reminder: your step is planned for today.')).toBeOnTheScreen();
+    expect(await screen.findByText('Your step is planned for today.')).toBeOnTheScreen();
     expect(services.notifications.getScheduledNotifications()).toEqual([]);
   });
 

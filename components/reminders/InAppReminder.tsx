@@ -1,38 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { PromptCard } from '@/components/home/PromptCard';
 import { useToday } from '@/context/ClockContext';
 import { useOpenReminder } from '@/hooks/reminders/useOpenReminder';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { translate } from '@/i18n/translate';
-import {
-  selectBannerReminderKind,
-  selectOfferedReminderTopic,
-} from '@/store/reminders/remindersSelectors';
+import { selectInAppReminderKind } from '@/store/reminders/remindersSelectors';
 import { dismissReminder } from '@/store/reminders/remindersSlice';
 
-import { ReminderOffer } from './ReminderOffer';
-
-/** At most one banner on Home: a reminder that could not be a notification, or else an offer. */
-export function InAppReminders(): ReactElement | null {
+/** The due reminder that could not be a notification. */
+export function InAppReminder(): ReactElement | null {
   const dispatch = useAppDispatch();
   const openReminder = useOpenReminder();
   const today = useToday();
   const localTime = useLocalTime();
-  const kind = useAppSelector((state) => selectBannerReminderKind(state, today, localTime));
-  const offeredTopic = useAppSelector((state) => selectOfferedReminderTopic(state, today));
+  const kind = useAppSelector((state) => selectInAppReminderKind(state, today, localTime));
 
-  if (kind === null) return offeredTopic && <ReminderOffer topic={offeredTopic} />;
+  if (kind === null) return null;
 
   return (
-    <Banner
-      tone="accent"
+    <PromptCard
       icon="notifications-outline"
+      title={translate(`reminders.inApp.${kind}.title`)}
       message={translate(`reminders.inApp.${kind}.message`)}
       // The step is already on Home, so its reminder has nothing to open.
-      actionLabel={kind === 'step' ? undefined : translate(`reminders.inApp.${kind}.action`)}
-      onAction={() => openReminder(kind)}
+      onPress={kind === 'step' ? undefined : () => openReminder(kind)}
       onDismiss={() => dispatch(dismissReminder({ kind, day: today }))}
     />
   );

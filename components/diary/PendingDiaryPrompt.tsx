@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Row';
+import { PromptCard } from '@/components/home/PromptCard';
 import { useNow, useToday } from '@/context/ClockContext';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -16,7 +16,7 @@ function describeStatus(entry: DiaryEntry, requestStatus: AiRequestStatusName | 
   return translate(`ai.status.${requestStatus}.title`);
 }
 
-export function PendingDiaryRow({ entry }: { entry: DiaryEntry }): ReactElement {
+export function PendingDiaryPrompt({ entry }: { entry: DiaryEntry }): ReactElement {
   const navigation = useAppNavigation();
   const now = useNow();
   const today = useToday();
@@ -25,11 +25,10 @@ export function PendingDiaryRow({ entry }: { entry: DiaryEntry }): ReactElement 
   );
 
   return (
-    <Row
+    <PromptCard
       icon={requestStatus === null ? 'options-outline' : 'time-outline'}
-      iconColor={requestStatus === null ? 'accent' : 'warning'}
       title={translate('diary.home.entryTitle', { day: formatRelativeDay(entry.date, today) })}
-      subtitle={describeStatus(entry, requestStatus)}
+      message={describeStatus(entry, requestStatus)}
       onPress={() => navigation.navigate('DiaryEntry', { entryId: entry.id })}
     />
   );
