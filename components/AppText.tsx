@@ -15,6 +15,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   hero: 1.3,
   title: 1.5,
+  cardTitle: 1.5,
 };
 
 interface AppTextProps extends TextProps {
@@ -30,6 +31,7 @@ export function AppText({
   color,
   align,
   flex = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -37,7 +39,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],
         { color: colors[colorName], textAlign: align },

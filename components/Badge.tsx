@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { colors, toneColors, type Tone } from '@/theme/colors';
 import { radii, spacing } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 interface BadgeProps {
   label: string;
@@ -19,7 +20,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
     <View style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
         {icon && <Icon name={icon} size={13} color={foreground} />}
-        <AppText variant="captionStrong" color={foreground} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          maxFontSizeMultiplier={fontScaleLimits.small}
+          color={foreground}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

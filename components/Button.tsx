@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { colors, type ColorName } from '@/theme/colors';
 import { radii, sizes, spacing } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'ghost' | 'danger';
 
@@ -63,6 +64,7 @@ export function Button({
         variant="button"
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={size === 'compact' ? fontScaleLimits.medium : undefined}
         style={[styles.label, size === 'compact' && styles.compactLabel]}
       >
         {label}

@@ -9,6 +9,7 @@ import { VStack } from '@/components/VStack';
 import { PageSheetContext } from '@/context/PageSheetContext';
 import { translate } from '@/i18n/translate';
 import { sizes, spacing } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -53,7 +54,11 @@ export function ScreenHeader({
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={fontScaleLimits.small}
+            numberOfLines={2}
+          >
             {subtitle}
           </AppText>
         )}

@@ -6,6 +6,7 @@ import type { SelectOption } from '@/components/ChipGroup';
 import { Icon } from '@/components/Icon';
 import { colors } from '@/theme/colors';
 import { opacities, radii, sizes, spacing } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 const SEGMENT_INSET = 3;
 
@@ -38,7 +39,13 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
-              <AppText variant="label" color={color} align="center" style={styles.label}>
+              <AppText
+                variant="label"
+                maxFontSizeMultiplier={fontScaleLimits.small}
+                color={color}
+                align="center"
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { colors, type ColorName } from '@/theme/colors';
 import { radii, spacing } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 interface StatTileProps {
   label: string;
@@ -16,11 +17,17 @@ interface StatTileProps {
 export function StatTile({ label, value, caption, color }: StatTileProps): ReactElement {
   return (
     <View accessible style={styles.tile}>
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={fontScaleLimits.medium}>
+        {label}
+      </AppText>
       <AppText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
-      {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
+      {caption !== undefined && (
+        <AppText variant="caption" maxFontSizeMultiplier={fontScaleLimits.medium}>
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -30,4 +30,7 @@ export const typography = StyleSheet.create({
   },
 });
 
+/** `maxFontSizeMultiplier` for text whose container is too narrow for a word at 200%. */
+export const fontScaleLimits = { small: 1.3, medium: 1.5 } as const;
+
 export type TextVariant = keyof typeof typography;

@@ -6,10 +6,9 @@ import { Icon } from '@/components/Icon';
 import type { TabParams } from '@/hooks/navigation/routeParams';
 import { translate } from '@/i18n/translate';
 import { opacities } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 const ICON_BY_TAB = { Home: 'home', Coach: 'chatbubbles', Career: 'flag', Tools: 'grid' } as const;
-// The bar has a fixed height, as the system's tab bars do.
-const MAX_LABEL_SCALE = 1.3;
 
 interface TabButtonProps {
   name: keyof TabParams;
@@ -34,7 +33,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
         size={24}
         color={color}
       />
-      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={fontScaleLimits.small}>
         {label}
       </AppText>
     </Pressable>
