@@ -5,7 +5,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 
 import { createBackendServices } from '@/services/backendServices';
 import { createDeviceServices } from '@/services/deviceServices';
@@ -20,6 +20,9 @@ import { connectEmulators, EMULATOR_OPTIONS } from './emulators';
 import { createEmulatorSubscriptionStore } from './fakes/emulatorSubscriptionStore';
 import { createFakeBillingService } from './fakes/fakeBillingService';
 import { createDevControls } from './panel/devControls';
+
+// Gluestack reads React Native's deprecated SafeAreaView when it is imported.
+LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
 
 const isBrowser = Platform.OS === 'web';
 

@@ -24,4 +24,10 @@ console.error = (...values) => {
   if (!isLibraryTimerWarning(values[0])) logError(...values);
 };
 
+// Gluestack reads React Native's deprecated SafeAreaView when it is imported.
+const logWarning = console.warn;
+console.warn = (...values) => {
+  if (!String(values[0]).startsWith('SafeAreaView has been deprecated')) logWarning(...values);
+};
+
 configure({ asyncUtilTimeout: 20_000 });
