@@ -6,6 +6,7 @@ import { VStack } from '@/components/VStack';
 import { calculateSavingPercent } from '@/domain/billing/subscription';
 import { translate } from '@/i18n/translate';
 import type { Offer } from '@/services/billing/billingService';
+import { fontScaleLimits } from '@/theme/typography';
 
 interface OfferCardProps {
   offer: Offer;
@@ -55,11 +56,15 @@ export function OfferCard({
       onPress={onPress}
       trailing={
         <VStack gap="none" align="flex-end">
-          <AppText variant="cardTitle" maxFontSizeMultiplier={1.3}>
+          <AppText variant="cardTitle" maxFontSizeMultiplier={fontScaleLimits.small}>
             {price.formattedAmount}
           </AppText>
           {savingPercent > 0 && (
-            <AppText variant="captionStrong" color="accent">
+            <AppText
+              variant="captionStrong"
+              color="accent"
+              maxFontSizeMultiplier={fontScaleLimits.small}
+            >
               {translate('billing.saving', { percent: savingPercent })}
             </AppText>
           )}

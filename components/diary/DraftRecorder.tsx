@@ -44,7 +44,6 @@ export function DraftRecorder({ dictation, onEdit }: DraftRecorderProps): ReactE
             <Button
               variant="neutral"
               size="compact"
-              icon="create-outline"
               label={translate(`diary.recorder.${canReview ? 'review' : 'type'}`)}
               accessibilityLabel={canReview ? undefined : translate('diary.recorder.typeInstead')}
               onPress={switchToEditor}

@@ -10,11 +10,12 @@ import { formatDay } from '@/i18n/format';
 import { translate } from '@/i18n/translate';
 import { colors } from '@/theme/colors';
 import { opacities, radii, spacing } from '@/theme/spacing';
+import { fontScaleLimits } from '@/theme/typography';
 
 import { LOAD_COLORS } from './loadColors';
 
 // Seven cells share one row, so their text cannot grow as far as other text.
-const CELL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const CELL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: fontScaleLimits.small };
 
 interface DayCellProps {
   day: string;

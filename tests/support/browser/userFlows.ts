@@ -33,9 +33,9 @@ export const LAWYER_ONBOARDING_STEPS: OnboardingStep[] = [
   { title: 'Plan around your meetings' },
 ];
 
-/** The page's clock runs on from `now`, so that no test depends on the real date. */
-export async function openApp(page: Page, now = TEST_NOW) {
-  await page.clock.setSystemTime(now);
+/** The page's clock runs on from `TEST_NOW`, so that no test depends on the real date. */
+export async function openApp(page: Page) {
+  await page.clock.setSystemTime(TEST_NOW);
   await page.goto('/');
 }
 
