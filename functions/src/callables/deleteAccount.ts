@@ -6,6 +6,8 @@ import { getDeletionMarkerReference, getUserReference } from '../documentReferen
 
 /** Seven days: longer than any ID token, with time to resume an interrupted deletion. */
 const MARKER_TTL_MS = 7 * 24 * 60 * 60 * 1000;
+/** At the default of 500, ten years of records outlast the app's 70 s call timeout. */
+const DELETIONS_PER_SECOND = 2_500;
 
 async function deleteAuthUser(uid: string): Promise<void> {
   try {
@@ -27,6 +29,10 @@ export async function deleteAccount(call: IncomingCall): Promise<void> {
   await getDeletionMarkerReference(uid).set({
     expiresAt: Timestamp.fromMillis(Date.now() + MARKER_TTL_MS),
   });
-  await getFirestore().recursiveDelete(getUserReference(uid));
+  const bulkWriter = getFirestore().bulkWriter({
+    throttling: { initialOpsPerSecond: DELETIONS_PER_SECOND },
+  });
+  await getFirestore().recursiveDelete(getUserReference(uid), bulkWriter);
+  await bulkWriter.close();
   await deleteAuthUser(uid);
 }
