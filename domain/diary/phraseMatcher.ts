@@ -42,7 +42,9 @@ export function createPhraseIndex(patterns: readonly string[]): PhraseIndex {
       term === GAP_TERM ? GAP_TERM : new Set(term.split('|')),
     );
     for (const firstWord of firstTerm.split('|')) {
-      index.set(firstWord, [...(index.get(firstWord) ?? []), terms]);
+      const termLists = index.get(firstWord) ?? [];
+      termLists.push(terms);
+      index.set(firstWord, termLists);
     }
   }
   return index;

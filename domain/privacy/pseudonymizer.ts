@@ -20,6 +20,8 @@ function replaceMatches(
   matches: readonly NameMatch[],
   replacementField: 'name' | 'codeName',
 ): string {
+  if (matches.length === 0) return text;
+
   const segments: string[] = [];
   let offset = 0;
   for (const { start, end, protectedName } of matches) {

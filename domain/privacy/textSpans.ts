@@ -17,6 +17,8 @@ export function isInsideWord(text: string, { start, end }: TextSpan): boolean {
 
 /** Of two spans that overlap, keeps the longer. The result is in text order. */
 export function keepLongestSpans<Span extends TextSpan>(spans: Span[], textLength: number): Span[] {
+  if (spans.length < 2) return spans;
+
   const isOffsetTaken = new Uint8Array(textLength);
   const keptSpans: Span[] = [];
   spans.sort((first, second) => second.end - second.start - (first.end - first.start));

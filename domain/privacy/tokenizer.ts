@@ -102,7 +102,10 @@ export function tokenizeText(text: string): Token[] {
   const keysByWord = new Map<string, WordKeys>();
   let previousToken: Token | undefined;
 
-  for (const { 0: word, index: start } of text.matchAll(TOKEN_PATTERN)) {
+  // `matchAll` would copy the pattern on every call, which costs more than scanning a short text.
+  TOKEN_PATTERN.lastIndex = 0;
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    const { 0: word, index: start } = match;
     const keys = keysByWord.get(word) ?? getWordKeys(word);
     keysByWord.set(word, keys);
     const { key, digraphKey } = keys;
