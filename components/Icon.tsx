@@ -1,9 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 
+import iconGlyphs from '@/assets/generated/iconGlyphs.json';
 import { colors, type ColorName } from '@/theme/colors';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+const Ionicons = createIconSet(iconGlyphs, 'ionicons', require('@/assets/generated/iconFont.ttf'));
+
+/** To add a name, list it in assets/iconNames.json and run `npm run generate:icon-font`. */
+export type IconName = keyof typeof iconGlyphs;
 
 export const ICON_FONT = Ionicons.font;
 

@@ -8,7 +8,12 @@ import { translate } from '@/i18n/translate';
 import { opacities } from '@/theme/spacing';
 import { fontScaleLimits } from '@/theme/typography';
 
-const ICON_BY_TAB = { Home: 'home', Coach: 'chatbubbles', Career: 'flag', Tools: 'grid' } as const;
+const ICONS_BY_TAB = {
+  Home: { selected: 'home', unselected: 'home-outline' },
+  Coach: { selected: 'chatbubbles', unselected: 'chatbubbles-outline' },
+  Career: { selected: 'flag', unselected: 'flag-outline' },
+  Tools: { selected: 'grid', unselected: 'grid-outline' },
+} as const;
 
 interface TabButtonProps {
   name: keyof TabParams;
@@ -29,7 +34,7 @@ export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactE
       style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
     >
       <Icon
-        name={isSelected ? ICON_BY_TAB[name] : `${ICON_BY_TAB[name]}-outline`}
+        name={ICONS_BY_TAB[name][isSelected ? 'selected' : 'unselected']}
         size={24}
         color={color}
       />
