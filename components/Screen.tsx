@@ -26,6 +26,9 @@ export const listContentStyle: ViewStyle = {
   paddingBottom: spacing.xl,
 };
 
+/** The `windowSize` of a long list. The default keeps 21 screenfuls of rows mounted. */
+export const LIST_WINDOW_SIZE = 7;
+
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned below the title row, such as a search field or a progress bar. */
   header?: ReactNode;

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { ConversationIntro } from '@/components/coach/ConversationIntro';
 import { ConversationRow } from '@/components/coach/ConversationRow';
+import { LIST_WINDOW_SIZE } from '@/components/Screen';
 import { VStack } from '@/components/VStack';
 import { useToday } from '@/context/ClockContext';
 import type { ConversationItem } from '@/domain/coach/conversation';
@@ -57,6 +58,7 @@ export function Conversation({ dayHeader, children }: ConversationProps): ReactE
       ListFooterComponent={items.length > 0 ? null : <ConversationIntro />}
       ListFooterComponentStyle={styles.intro}
       initialNumToRender={6}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       indicatorStyle="white"

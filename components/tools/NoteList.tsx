@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { listContentStyle } from '@/components/Screen';
+import { LIST_WINDOW_SIZE, listContentStyle } from '@/components/Screen';
 import { VStack } from '@/components/VStack';
 import { DiaryNote } from '@/components/tools/DiaryNote';
 import { StepNote } from '@/components/tools/StepNote';
@@ -48,6 +48,7 @@ export function NoteList({ cards, emptyState }: NoteListProps): ReactElement {
       )}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
