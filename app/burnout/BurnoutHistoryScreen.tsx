@@ -7,6 +7,7 @@ import { ScoreBreakdownCard } from '@/components/burnout/ScoreBreakdownCard';
 import { ScoreChartCard } from '@/components/burnout/ScoreChartCard';
 import { ScoreStatTiles } from '@/components/burnout/ScoreStatTiles';
 import { WeeklyInsightCard } from '@/components/burnout/WeeklyInsightCard';
+import { DeferredContent } from '@/components/DeferredContent';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
@@ -67,8 +68,10 @@ export function BurnoutHistoryScreen(): ReactElement {
           />
           <ScoreBreakdownCard day={selectedScore.date} />
           <HighScoreNotice day={selectedScore.date} />
-          <DayEntryRows day={selectedScore.date} />
-          <WeeklyInsightCard />
+          <DeferredContent>
+            <DayEntryRows day={selectedScore.date} />
+            <WeeklyInsightCard />
+          </DeferredContent>
         </>
       ) : (
         <EmptyState
@@ -79,15 +82,17 @@ export function BurnoutHistoryScreen(): ReactElement {
           onAction={openCheckIn}
         />
       )}
-      <FormulaCard />
-      <RowGroup footnote={translate('burnout.disclaimer')}>
-        <Row
-          icon="heart-outline"
-          title={translate('burnout.support.title')}
-          subtitle={translate('burnout.support.openHint')}
-          onPress={() => navigation.navigate('Support')}
-        />
-      </RowGroup>
+      <DeferredContent>
+        <FormulaCard />
+        <RowGroup footnote={translate('burnout.disclaimer')}>
+          <Row
+            icon="heart-outline"
+            title={translate('burnout.support.title')}
+            subtitle={translate('burnout.support.openHint')}
+            onPress={() => navigation.navigate('Support')}
+          />
+        </RowGroup>
+      </DeferredContent>
     </Screen>
   );
 }

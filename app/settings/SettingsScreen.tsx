@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AccountActions } from '@/components/account/AccountActions';
+import { DeferredContent } from '@/components/DeferredContent';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ConfidentialityGroup } from '@/components/settings/ConfidentialityGroup';
@@ -21,14 +22,16 @@ export function SettingsScreen(): ReactElement {
       {isDemo ? <DemoExitCard /> : <ProfileSummaryCard />}
       <ProfileGroup />
       <PlanningGroup />
-      <ConfidentialityGroup />
-      {!isDemo && (
-        <RowGroup title={translate('settings.service.title')}>
-          <SubscriptionRow />
-          <SyncStatusRow />
-        </RowGroup>
-      )}
-      <AccountActions />
+      <DeferredContent>
+        <ConfidentialityGroup />
+        {!isDemo && (
+          <RowGroup title={translate('settings.service.title')}>
+            <SubscriptionRow />
+            <SyncStatusRow />
+          </RowGroup>
+        )}
+        <AccountActions />
+      </DeferredContent>
     </Screen>
   );
 }

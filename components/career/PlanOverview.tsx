@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { DeferredContent } from '@/components/DeferredContent';
 import { isMilestoneUnfinished } from '@/domain/career/milestones';
 import type { CareerPlan } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -34,10 +35,12 @@ export function PlanOverview({ plan }: { plan: CareerPlan }): ReactElement {
         )}
       </TrackCard>
       <UpcomingMilestones milestones={milestones} />
-      <LargestSkillGaps />
-      <NetworkSummary />
-      <NextReviewCard plan={plan} />
-      <PlanLinks plan={plan} />
+      <DeferredContent>
+        <LargestSkillGaps />
+        <NetworkSummary />
+        <NextReviewCard plan={plan} />
+        <PlanLinks plan={plan} />
+      </DeferredContent>
     </>
   );
 }

@@ -57,7 +57,7 @@ export function Conversation({ dayHeader, children }: ConversationProps): ReactE
       }
       ListFooterComponent={items.length > 0 ? null : <ConversationIntro />}
       ListFooterComponentStyle={styles.intro}
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

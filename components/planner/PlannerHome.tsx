@@ -23,6 +23,9 @@ import { FocusFilterNotice } from './FocusFilterNotice';
 import { MeetingTimeSheet } from './MeetingTimeSheet';
 import { WeekStrip } from './WeekStrip';
 
+/** The rows that fit below the week strip. */
+const INITIAL_ROW_COUNT = 6;
+
 /** The scrolling body of Home in planner mode. `header` scrolls with it. */
 export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
@@ -73,6 +76,7 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
         ListFooterComponent={<CalendarPrompt onEditMeetingTime={editMeetingTime} />}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[listContentStyle, styles.content]}
+        initialNumToRender={INITIAL_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
       />
