@@ -91,6 +91,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // React Navigation's pattern for loading a screen at its first use.
+    files: ['app/*/routes.ts', 'app/navigation/TabNavigator.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['domain/**'],
     rules: {
       'no-restricted-imports': [

@@ -1,7 +1,8 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-
 export const accountRoutes: RouteDefinition[] = [
-  { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen },
+  {
+    name: 'DeleteAccount',
+    getComponent: () => require('./DeleteAccountScreen').DeleteAccountScreen,
+  },
 ];

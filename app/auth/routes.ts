@@ -1,13 +1,11 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { SignInScreen } from './SignInScreen';
-import { SignUpScreen } from './SignUpScreen';
-import { WelcomeScreen } from './WelcomeScreen';
-
 export const authRoutes: RouteDefinition[] = [
-  { name: 'Welcome', getComponent: () => WelcomeScreen },
-  { name: 'SignIn', getComponent: () => SignInScreen },
-  { name: 'SignUp', getComponent: () => SignUpScreen },
-  { name: 'ResetPassword', getComponent: () => ResetPasswordScreen },
+  { name: 'Welcome', getComponent: () => require('./WelcomeScreen').WelcomeScreen },
+  { name: 'SignIn', getComponent: () => require('./SignInScreen').SignInScreen },
+  { name: 'SignUp', getComponent: () => require('./SignUpScreen').SignUpScreen },
+  {
+    name: 'ResetPassword',
+    getComponent: () => require('./ResetPasswordScreen').ResetPasswordScreen,
+  },
 ];

@@ -1,7 +1,5 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { PaywallScreen } from './PaywallScreen';
-
 export const billingRoutes: RouteDefinition[] = [
-  { name: 'Paywall', getComponent: () => PaywallScreen },
+  { name: 'Paywall', getComponent: () => require('./PaywallScreen').PaywallScreen },
 ];

@@ -1,6 +1,9 @@
-import { StepEditorScreen } from '@/app/coach/StepEditorScreen';
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
 export const coachRoutes: RouteDefinition[] = [
-  { name: 'StepEditor', getComponent: () => StepEditorScreen, isModal: true },
+  {
+    name: 'StepEditor',
+    getComponent: () => require('@/app/coach/StepEditorScreen').StepEditorScreen,
+    isModal: true,
+  },
 ];

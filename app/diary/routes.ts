@@ -1,11 +1,11 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { DiaryEditorScreen } from './DiaryEditorScreen';
-import { DiaryEntryScreen } from './DiaryEntryScreen';
-import { DiaryScreen } from './DiaryScreen';
-
 export const diaryRoutes: RouteDefinition[] = [
-  { name: 'Diary', getComponent: () => DiaryScreen, isModal: true },
-  { name: 'DiaryEntry', getComponent: () => DiaryEntryScreen },
-  { name: 'DiaryEditor', getComponent: () => DiaryEditorScreen, isModal: true },
+  { name: 'Diary', getComponent: () => require('./DiaryScreen').DiaryScreen, isModal: true },
+  { name: 'DiaryEntry', getComponent: () => require('./DiaryEntryScreen').DiaryEntryScreen },
+  {
+    name: 'DiaryEditor',
+    getComponent: () => require('./DiaryEditorScreen').DiaryEditorScreen,
+    isModal: true,
+  },
 ];

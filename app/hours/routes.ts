@@ -1,9 +1,10 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { HoursPaceScreen } from './HoursPaceScreen';
-import { HoursTargetEditorScreen } from './HoursTargetEditorScreen';
-
 export const hoursRoutes: RouteDefinition[] = [
-  { name: 'HoursPace', getComponent: () => HoursPaceScreen },
-  { name: 'HoursTargetEditor', getComponent: () => HoursTargetEditorScreen, isModal: true },
+  { name: 'HoursPace', getComponent: () => require('./HoursPaceScreen').HoursPaceScreen },
+  {
+    name: 'HoursTargetEditor',
+    getComponent: () => require('./HoursTargetEditorScreen').HoursTargetEditorScreen,
+    isModal: true,
+  },
 ];

@@ -4,7 +4,7 @@ import type { RouteName } from '@/hooks/navigation/routeParams';
 
 export interface RouteDefinition {
   name: RouteName;
-  /** With Metro's inline requires, the screen's module loads when this is first called. */
+  /** Calls `require`, because a tree-shaken build would load every imported screen at launch. */
   getComponent: () => ComponentType;
   isModal?: boolean;
 }

@@ -1,6 +1,9 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
-import { PauseScreen } from '@/app/pause/PauseScreen';
 
 export const pauseRoutes: RouteDefinition[] = [
-  { name: 'Pause', getComponent: () => PauseScreen, isModal: true },
+  {
+    name: 'Pause',
+    getComponent: () => require('@/app/pause/PauseScreen').PauseScreen,
+    isModal: true,
+  },
 ];

@@ -1,9 +1,9 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { CaseExportScreen } from './CaseExportScreen';
-import { PromotionCaseScreen } from './PromotionCaseScreen';
-
 export const promotionRoutes: RouteDefinition[] = [
-  { name: 'CaseExport', getComponent: () => CaseExportScreen },
-  { name: 'PromotionCase', getComponent: () => PromotionCaseScreen },
+  { name: 'CaseExport', getComponent: () => require('./CaseExportScreen').CaseExportScreen },
+  {
+    name: 'PromotionCase',
+    getComponent: () => require('./PromotionCaseScreen').PromotionCaseScreen,
+  },
 ];

@@ -1,7 +1,8 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { ReminderSettingsScreen } from './ReminderSettingsScreen';
-
 export const remindersRoutes: RouteDefinition[] = [
-  { name: 'ReminderSettings', getComponent: () => ReminderSettingsScreen },
+  {
+    name: 'ReminderSettings',
+    getComponent: () => require('./ReminderSettingsScreen').ReminderSettingsScreen,
+  },
 ];

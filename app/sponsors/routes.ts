@@ -1,9 +1,10 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { SponsorEditorScreen } from './SponsorEditorScreen';
-import { SponsorsScreen } from './SponsorsScreen';
-
 export const sponsorsRoutes: RouteDefinition[] = [
-  { name: 'Sponsors', getComponent: () => SponsorsScreen },
-  { name: 'SponsorEditor', getComponent: () => SponsorEditorScreen, isModal: true },
+  { name: 'Sponsors', getComponent: () => require('./SponsorsScreen').SponsorsScreen },
+  {
+    name: 'SponsorEditor',
+    getComponent: () => require('./SponsorEditorScreen').SponsorEditorScreen,
+    isModal: true,
+  },
 ];

@@ -1,15 +1,13 @@
 import type { RouteDefinition } from '@/app/navigation/routeDefinition';
 
-import { ConcernSheetScreen } from './ConcernSheetScreen';
-import { MarketValueScreen } from './MarketValueScreen';
-import { NotesScreen } from './NotesScreen';
-import { WinEditorScreen } from './WinEditorScreen';
-import { WinsScreen } from './WinsScreen';
-
 export const toolsRoutes: RouteDefinition[] = [
-  { name: 'ConcernSheet', getComponent: () => ConcernSheetScreen },
-  { name: 'MarketValue', getComponent: () => MarketValueScreen },
-  { name: 'Notes', getComponent: () => NotesScreen },
-  { name: 'WinEditor', getComponent: () => WinEditorScreen, isModal: true },
-  { name: 'Wins', getComponent: () => WinsScreen },
+  { name: 'ConcernSheet', getComponent: () => require('./ConcernSheetScreen').ConcernSheetScreen },
+  { name: 'MarketValue', getComponent: () => require('./MarketValueScreen').MarketValueScreen },
+  { name: 'Notes', getComponent: () => require('./NotesScreen').NotesScreen },
+  {
+    name: 'WinEditor',
+    getComponent: () => require('./WinEditorScreen').WinEditorScreen,
+    isModal: true,
+  },
+  { name: 'Wins', getComponent: () => require('./WinsScreen').WinsScreen },
 ];

@@ -1,4 +1,21 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { reminderKindSchema } from '@/domain/reminders/reminderPreferences';
@@ -12,16 +29,16 @@ const CHANNEL_ID = 'reminders-v1';
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name: translate('reminders.title'),
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   });
 }
 
-async function requestSystemPermission(): Promise<Notifications.NotificationPermissionsStatus> {
+async function requestSystemPermission(): Promise<NotificationPermissionsStatus> {
   // Android 13 shows its prompt only after a channel exists.
   await createChannel();
-  return Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
 
 function scheduleNotification({
@@ -31,11 +48,11 @@ function scheduleNotification({
   body,
   triggerAt,
 }: LocalNotification): Promise<string> {
-  return Notifications.scheduleNotificationAsync({
+  return scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: { kind }, sound: true },
     trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      type: SchedulableTriggerInputTypes.DATE,
       date: new Date(triggerAt),
       channelId: CHANNEL_ID,
     },
@@ -44,11 +61,11 @@ function scheduleNotification({
 
 async function replaceSchedule(notifications: LocalNotification[]): Promise<void> {
   const expectedIds = new Set(notifications.map(({ id }) => id));
-  const pendingRequests = await Notifications.getAllScheduledNotificationsAsync();
+  const pendingRequests = await getAllScheduledNotificationsAsync();
   const obsoleteIds = pendingRequests
     .map(({ identifier }) => identifier)
     .filter((id) => !expectedIds.has(id));
-  await Promise.all(obsoleteIds.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
+  await Promise.all(obsoleteIds.map((id) => cancelScheduledNotificationAsync(id)));
   if (notifications.length === 0) return;
 
   // A pending id is scheduled again, which replaces it. Its instant changes with the time zone,
@@ -60,13 +77,13 @@ async function replaceSchedule(notifications: LocalNotification[]): Promise<void
 }
 
 async function cancelAll(): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  await Notifications.dismissAllNotificationsAsync();
+  await cancelAllScheduledNotificationsAsync();
+  await dismissAllNotificationsAsync();
 }
 
 export function createExpoNotificationService(): NotificationService {
   // Without a handler, nothing shows while the app is in the foreground.
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -83,20 +100,20 @@ export function createExpoNotificationService(): NotificationService {
   }
 
   return {
-    getPermission: () => resolvePermissionState(Notifications.getPermissionsAsync),
+    getPermission: () => resolvePermissionState(getPermissionsAsync),
     requestPermission: () => resolvePermissionState(requestSystemPermission),
     replaceSchedule: (notifications) => enqueueOperation(() => replaceSchedule(notifications)),
     cancelAll: () => enqueueOperation(cancelAll),
 
     subscribeToTaps(listener) {
-      function handleResponse(response: Notifications.NotificationResponse): void {
-        Notifications.clearLastNotificationResponse();
+      function handleResponse(response: NotificationResponse): void {
+        clearLastNotificationResponse();
         const kind = reminderKindSchema.safeParse(response.notification.request.content.data?.kind);
         if (kind.success) listener(kind.data);
       }
 
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      const launchResponse = Notifications.getLastNotificationResponse();
+      const subscription = addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = getLastNotificationResponse();
       if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },
