@@ -17,7 +17,6 @@ const IMPORT_ZONES = [
 
 const OVERSIZED_IMPORTS = [
   { name: 'zod', message: "Import 'zod/v3', which is a fraction of the bytecode." },
-  { name: 'date-fns', message: 'Import each function by path.' },
   { name: '@expo/vector-icons', message: 'Import Ionicons by path.' },
   { name: 'firebase/firestore', message: "Import 'firebase/firestore/lite'." },
 ];

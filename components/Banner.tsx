@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { TextLink } from '@/components/TextLink';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors, toneColors, type Tone } from '@/theme/colors';
 import { radii, spacing } from '@/theme/spacing';
 
@@ -66,7 +66,7 @@ export function Banner({
           <IconButton
             icon="close"
             color="textSecondary"
-            accessibilityLabel={translate('common.dismiss')}
+            accessibilityLabel={getText('common.dismiss')}
             onPress={onDismiss}
           />
         </View>

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { VStack } from '@/components/VStack';
 import { useOverlayVisibility } from '@/hooks/useOverlayVisibility';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 interface ConfirmDialogProps {
@@ -69,7 +69,7 @@ export function ConfirmDialog({
               onPress={handleConfirm}
             />
             <Button
-              label={cancelLabel ?? translate('common.cancel')}
+              label={cancelLabel ?? getText('common.cancel')}
               variant="neutral"
               onPress={onClose}
             />

@@ -7,7 +7,7 @@ import { TextField } from '@/components/TextField';
 import { VStack } from '@/components/VStack';
 import { getCountryName } from '@/content/countries';
 import { searchCountries } from '@/content/countrySearch';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const SUGGESTED_CODES = ['GB', 'US', 'DE', 'FR', 'NL', 'IE', 'CH'];
 const MAX_RESULT_COUNT = 8;
@@ -39,8 +39,8 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
   return (
     <VStack>
       <TextField
-        label={translate('common.countries.search')}
-        placeholder={translate('common.countries.search')}
+        label={getText('common.countries.search')}
+        placeholder={getText('common.countries.search')}
         isLabelHidden
         icon="search"
         autoCorrect={false}
@@ -48,7 +48,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
         value={query}
         onChangeText={setQuery}
       />
-      <VStack role="radiogroup" aria-label={translate('common.countries.label')} gap="xs">
+      <VStack role="radiogroup" aria-label={getText('common.countries.label')} gap="xs">
         {codes.slice(0, MAX_RESULT_COUNT).map((code) => (
           <ChoiceCard
             key={code}
@@ -59,7 +59,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
         ))}
       </VStack>
       {codes.length === 0 && (
-        <AppText variant="secondary">{translate('common.countries.noMatch')}</AppText>
+        <AppText variant="secondary">{getText('common.countries.noMatch')}</AppText>
       )}
     </VStack>
   );

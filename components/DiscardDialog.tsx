@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function DiscardDialog({ isOpen, onClose, onDiscard }: DiscardDialogProps): ReactElement {
   return (
     <ConfirmDialog
       isOpen={isOpen}
-      title={translate('common.discard.title')}
-      message={translate('common.discard.message')}
-      confirmLabel={translate('common.discard.confirm')}
-      cancelLabel={translate('common.discard.cancel')}
+      title={getText('common.discard.title')}
+      message={getText('common.discard.message')}
+      confirmLabel={getText('common.discard.confirm')}
+      cancelLabel={getText('common.discard.cancel')}
       isDestructive
       onClose={onClose}
       onConfirm={onDiscard}

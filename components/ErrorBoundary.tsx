@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -27,9 +27,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
         <EmptyState
           icon="alert-circle-outline"
           tone="warning"
-          title={translate('common.renderError.title')}
-          message={translate('common.renderError.message')}
-          actionLabel={translate('common.retry')}
+          title={getText('common.renderError.title')}
+          message={getText('common.renderError.message')}
+          actionLabel={getText('common.retry')}
           onAction={() => this.setState({ hasError: false })}
         />
       </View>

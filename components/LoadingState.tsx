@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { VStack } from '@/components/VStack';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -12,7 +12,7 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
     <VStack
       accessible
       role="progressbar"
-      aria-label={message ?? translate('common.loading')}
+      aria-label={message ?? getText('common.loading')}
       gap="md"
       align="center"
       justify="center"

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { VStack } from '@/components/VStack';
 import { useTimeZone } from '@/context/ClockContext';
 import { useServices } from '@/context/ServicesContext';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { PickerProps } from '@/services/pickers/pickerService';
 import { colors } from '@/theme/colors';
 import { opacities, radii, sizes, spacing } from '@/theme/spacing';
@@ -40,7 +40,7 @@ export function PickerField({
   const timeZone = useTimeZone();
   const [isOpen, setIsOpen] = useState(false);
   const [draftValue, setDraftValue] = useState(value);
-  const displayText = text ?? translate('common.notSet');
+  const displayText = text ?? getText('common.notSet');
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -83,7 +83,7 @@ export function PickerField({
           <IconButton
             icon="close-circle-outline"
             color="textSecondary"
-            accessibilityLabel={translate('common.clearField', { label })}
+            accessibilityLabel={getText('common.clearField', { label })}
             onPress={onClear}
           />
         )}
@@ -102,9 +102,7 @@ export function PickerField({
           isOpen={isOpen}
           title={label}
           onClose={closePicker}
-          footer={
-            <Button label={translate('common.done')} onPress={() => commitValue(draftValue)} />
-          }
+          footer={<Button label={getText('common.done')} onPress={() => commitValue(draftValue)} />}
         >
           <VStack align="center">
             <Picker

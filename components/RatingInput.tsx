@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Field } from '@/components/Field';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const RATINGS = [1, 2, 3, 4, 5];
 
@@ -24,7 +24,7 @@ export function RatingInput({
   const options = RATINGS.map((rating) => ({
     value: rating,
     label: String(rating),
-    accessibilityLabel: translate('common.ratingOption', { label, rating, max: RATINGS.length }),
+    accessibilityLabel: getText('common.ratingOption', { label, rating, max: RATINGS.length }),
   }));
 
   return (

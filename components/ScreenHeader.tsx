@@ -7,7 +7,7 @@ import { HStack } from '@/components/HStack';
 import { IconButton } from '@/components/IconButton';
 import { VStack } from '@/components/VStack';
 import { PageSheetContext } from '@/context/PageSheetContext';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { sizes, spacing } from '@/theme/spacing';
 import { fontScaleLimits } from '@/theme/typography';
 
@@ -43,7 +43,7 @@ export function ScreenHeader({
         <IconButton
           icon={leading === 'back' ? backIcon : 'close'}
           variant="filled"
-          accessibilityLabel={translate(`common.${leading}`)}
+          accessibilityLabel={getText(`common.${leading}`)}
           onPress={onLeadingPress ?? (() => navigation?.goBack())}
         />
       )}

@@ -15,7 +15,7 @@ import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { IconButton } from '@/components/IconButton';
 import { SheetScrollView } from '@/components/SheetScrollView';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 const ENTRY_OFFSET = 120;
@@ -78,7 +78,7 @@ export function SheetModal({
                 <IconButton
                   icon="close"
                   color="textSecondary"
-                  accessibilityLabel={translate('common.close')}
+                  accessibilityLabel={getText('common.close')}
                   onPress={onClose}
                 />
               </HStack>

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
 import { HStack } from '@/components/HStack';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function Wordmark({ isLarge = false }: { isLarge?: boolean }): ReactElement {
   return (
     <HStack gap={isLarge ? 'sm' : 'xs'}>
       <BrandMark size={isLarge ? 40 : 22} />
-      <AppText variant={isLarge ? 'display' : 'cardTitle'}>{translate('common.appName')}</AppText>
+      <AppText variant={isLarge ? 'display' : 'cardTitle'}>{getText('common.appName')}</AppText>
     </HStack>
   );
 }

@@ -1,6 +1,6 @@
 import { useToast } from '@/context/ToastContext';
 import type { CollectionName } from '@/domain/records/collections';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { flushStorage } from '@/store/persistence/persistenceThunks';
 import { hideRecord, unhideRecord } from '@/store/records/hiddenRecordsSlice';
 import { deleteRecord } from '@/store/records/recordActions';
@@ -25,7 +25,7 @@ export function useDeleteWithUndo(): (request: DeletionRequest) => void {
     dispatch(hideRecord(collection, id));
     showToast({
       message,
-      actionLabel: translate('common.undo'),
+      actionLabel: getText('common.undo'),
       onAction: () => dispatch(unhideRecord(collection, id)),
       onClose: () => {
         if (deleteThunk) dispatch(deleteThunk);

@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { countDaysBetween, parseUtcDay } from '@/domain/time/days';
 import { MINUTES_PER_HOUR } from '@/domain/time/timeOfDay';
 
-import { translate } from './translate';
+import { getText } from './getText';
 
 const DAY_FORMAT_OPTIONS = {
   weekdayShort: { weekday: 'short' }, // Thu
@@ -41,9 +41,9 @@ export function formatDay(day: string, style: keyof typeof DAY_FORMAT_OPTIONS = 
 /** Returns "Today", "Tomorrow", "Yesterday" or the date, with its year if that is ambiguous. */
 export function formatRelativeDay(day: string, today: string): string {
   const dayOffset = countDaysBetween(today, day);
-  if (dayOffset === 0) return translate('format.today');
-  if (dayOffset === 1) return translate('format.tomorrow');
-  if (dayOffset === -1) return translate('format.yesterday');
+  if (dayOffset === 0) return getText('format.today');
+  if (dayOffset === 1) return getText('format.tomorrow');
+  if (dayOffset === -1) return getText('format.yesterday');
   return formatDay(day, Math.abs(dayOffset) > 180 ? 'withYear' : 'medium');
 }
 
@@ -56,9 +56,9 @@ export function formatTime(time: string): string {
 export function formatDuration(totalMinutes: number): string {
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  if (hours === 0) return translate('format.minutes', { minutes });
-  if (minutes === 0) return translate('format.hours', { hours });
-  return translate('format.hoursAndMinutes', { hours, minutes });
+  if (hours === 0) return getText('format.minutes', { minutes });
+  if (minutes === 0) return getText('format.hours', { hours });
+  return getText('format.hoursAndMinutes', { hours, minutes });
 }
 
 /** Rounds to one decimal, with the device's separators. */

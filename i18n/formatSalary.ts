@@ -1,11 +1,11 @@
 import type { SalaryBand } from '@/domain/tools/salaryBand';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const SYMBOL_BY_CURRENCY: Record<SalaryBand['currency'], string> = { USD: '$', GBP: '£', EUR: '€' };
 
 /** Returns "£120k". Hermes lacks the compact notation of `Intl.NumberFormat`. */
 export function formatSalary(amount: number, currency: SalaryBand['currency']): string {
-  return translate('tools.market.thousands', {
+  return getText('tools.market.thousands', {
     symbol: SYMBOL_BY_CURRENCY[currency],
     thousands: Math.round(amount / 1000),
   });

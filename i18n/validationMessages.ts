@@ -1,19 +1,19 @@
 import type { z } from 'zod/v3';
 
 import { formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 function translateMinimum({ type, minimum }: z.ZodTooSmallIssue): string {
   const limit = formatNumber(Number(minimum));
   switch (type) {
     case 'string':
       return minimum === 1
-        ? translate('common.validation.required')
-        : translate('common.validation.minLength', { limit });
+        ? getText('common.validation.required')
+        : getText('common.validation.minLength', { limit });
     case 'array':
-      return translate('common.validation.minItems', { count: Number(minimum) });
+      return getText('common.validation.minItems', { count: Number(minimum) });
     default:
-      return translate('common.validation.minValue', { limit });
+      return getText('common.validation.minValue', { limit });
   }
 }
 
@@ -21,11 +21,11 @@ function translateMaximum({ type, maximum }: z.ZodTooBigIssue): string {
   const limit = formatNumber(Number(maximum));
   switch (type) {
     case 'string':
-      return translate('common.validation.maxLength', { limit });
+      return getText('common.validation.maxLength', { limit });
     case 'array':
-      return translate('common.validation.maxItems', { limit });
+      return getText('common.validation.maxItems', { limit });
     default:
-      return translate('common.validation.maxValue', { limit });
+      return getText('common.validation.maxValue', { limit });
   }
 }
 
@@ -37,20 +37,20 @@ function translateIssue(issue: z.ZodIssueOptionalMessage): string {
       return translateMaximum(issue);
     case 'invalid_type':
       if (issue.expected === 'integer') {
-        return translate('common.validation.integer');
+        return getText('common.validation.integer');
       }
       return issue.expected === 'number'
-        ? translate('common.validation.number')
-        : translate('common.validation.required');
+        ? getText('common.validation.number')
+        : getText('common.validation.required');
     case 'invalid_enum_value':
     case 'invalid_union_discriminator':
-      return translate('common.validation.choice');
+      return getText('common.validation.choice');
     case 'invalid_string':
       return issue.validation === 'email'
-        ? translate('common.validation.email')
-        : translate('common.validation.invalid');
+        ? getText('common.validation.email')
+        : getText('common.validation.invalid');
     default:
-      return translate('common.validation.invalid');
+      return getText('common.validation.invalid');
   }
 }
 

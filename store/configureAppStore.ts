@@ -19,7 +19,7 @@ export interface AppStore {
   /** Reads the stored state. Never rejects. After a failure, call it again to retry. */
   load(): Promise<LoadStatus>;
   /** Writes the current state now. Resolves to false if a write failed. */
-  flush(): Promise<boolean>;
+  flushWrites(): Promise<boolean>;
   /** Stops sync, timers and listeners, then flushes. Nothing is written once it has resolved. */
   dispose(): Promise<void>;
 }

@@ -13,14 +13,14 @@ export function createAppStore({ services, uid }: { services: Services; uid: str
   const { store, clearListeners } = configureAppStore(persistence.reducer, {
     ...services,
     runSync: () => syncEngine.runSync(),
-    flushWrites: persistence.flush,
+    flushWrites: persistence.flushWrites,
   });
   const syncEngine: SyncEngine = createSyncEngine({ uid, services, store });
 
   return {
     store,
     load: persistence.load,
-    flush: persistence.flush,
+    flushWrites: persistence.flushWrites,
     async dispose() {
       syncEngine.dispose();
       clearListeners();

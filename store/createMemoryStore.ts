@@ -36,17 +36,17 @@ export function createMemoryStore({
     return 'synced';
   }
 
-  const flush = (): Promise<boolean> => Promise.resolve(true);
+  const flushWrites = (): Promise<boolean> => Promise.resolve(true);
   const { store, clearListeners } = configureAppStore(reducer, {
     ...services,
     runSync,
-    flushWrites: flush,
+    flushWrites,
   });
 
   return {
     store,
     load: () => Promise.resolve('loaded'),
-    flush,
+    flushWrites,
     dispose: async () => clearListeners(),
   };
 }

@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { useOpenUrl } from '@/hooks/account/useOpenUrl';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { STORE_SUBSCRIPTIONS_URL } from '@/services/account/storeSubscriptionsUrl';
 import { deletionRequested } from '@/store/account/accountSlice';
 import { selectIsOnline } from '@/store/lifecycle/lifecycleSlice';
@@ -20,42 +20,42 @@ export function DeleteAccountScreen(): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const openUrl = useOpenUrl();
   const [typedText, setTypedText] = useState('');
-  const confirmationWord = translate('account.deletion.confirmationWord');
+  const confirmationWord = getText('account.deletion.confirmationWord');
   const isConfirmed = typedText.trim().toUpperCase() === confirmationWord;
 
   return (
     <Screen
       leading="back"
-      title={translate('account.deletion.title')}
+      title={getText('account.deletion.title')}
       header={
         !isOnline && (
-          <Banner icon="cloud-offline-outline" message={translate('account.deletion.offline')} />
+          <Banner icon="cloud-offline-outline" message={getText('account.deletion.offline')} />
         )
       }
       footer={
         // DeletionGate takes over as soon as the request is recorded.
         <Button
           variant="danger"
-          label={translate('account.deletion.confirm')}
+          label={getText('account.deletion.confirm')}
           isDisabled={!isConfirmed || !isOnline}
           onPress={() => dispatch(deletionRequested())}
         />
       }
     >
-      <Card title={translate('account.deletion.summaryTitle')} gap="xs">
-        <AppText variant="secondary">{translate('account.deletion.summary')}</AppText>
+      <Card title={getText('account.deletion.summaryTitle')} gap="xs">
+        <AppText variant="secondary">{getText('account.deletion.summary')}</AppText>
       </Card>
       <Banner
-        title={translate('account.deletion.subscriptionTitle')}
-        message={translate('account.deletion.subscriptionNote')}
-        actionLabel={translate('account.deletion.manageSubscription')}
+        title={getText('account.deletion.subscriptionTitle')}
+        message={getText('account.deletion.subscriptionNote')}
+        actionLabel={getText('account.deletion.manageSubscription')}
         onAction={() => openUrl(STORE_SUBSCRIPTIONS_URL)}
       />
       <RowGroup>
         <ExportRow />
       </RowGroup>
       <TextField
-        label={translate('account.deletion.confirmationLabel', { word: confirmationWord })}
+        label={getText('account.deletion.confirmationLabel', { word: confirmationWord })}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -10,7 +10,7 @@ import { type Credentials, passwordResetSchema } from '@/domain/auth/schemas';
 import { useAuthForm } from '@/hooks/auth/useAuthForm';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function ResetPasswordScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -29,9 +29,9 @@ export function ResetPasswordScreen(): ReactElement {
     return (
       <AuthFormScreen
         authForm={authForm}
-        title={translate('auth.reset.title')}
-        description={translate('auth.reset.description')}
-        submitLabel={translate('auth.reset.action')}
+        title={getText('auth.reset.title')}
+        description={getText('auth.reset.description')}
+        submitLabel={getText('auth.reset.action')}
       >
         <EmailField authForm={authForm} isLastField />
       </AuthFormScreen>
@@ -41,13 +41,13 @@ export function ResetPasswordScreen(): ReactElement {
     <Screen leading="back" sideMargin="lg">
       <EmptyState
         icon="mail-outline"
-        title={translate('auth.reset.sentTitle')}
-        message={translate('auth.reset.sentMessage', { email: recipientEmail })}
-        actionLabel={translate('auth.reset.backToSignIn')}
+        title={getText('auth.reset.sentTitle')}
+        message={getText('auth.reset.sentMessage', { email: recipientEmail })}
+        actionLabel={getText('auth.reset.backToSignIn')}
         onAction={() => navigation.goBack()}
       >
         <Button
-          label={translate('auth.reset.changeAddress')}
+          label={getText('auth.reset.changeAddress')}
           variant="ghost"
           onPress={() => setRecipientEmail(null)}
         />

@@ -10,7 +10,7 @@ import { useServices } from '@/context/ServicesContext';
 import { signInSchema } from '@/domain/auth/schemas';
 import { useAuthForm } from '@/hooks/auth/useAuthForm';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SignInScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -24,17 +24,17 @@ export function SignInScreen(): ReactElement {
   return (
     <AuthFormScreen
       authForm={authForm}
-      title={translate('auth.signIn.title')}
-      description={translate('auth.signIn.description')}
-      submitLabel={translate('auth.signIn.action')}
+      title={getText('auth.signIn.title')}
+      description={getText('auth.signIn.description')}
+      submitLabel={getText('auth.signIn.action')}
     >
       <RetainedDataNotice />
       <EmailField authForm={authForm} />
       <PasswordField authForm={authForm} />
       <HStack justify="space-between" wrap>
-        <TextLink label={translate('auth.signIn.forgotPassword')} onPress={openPasswordReset} />
+        <TextLink label={getText('auth.signIn.forgotPassword')} onPress={openPasswordReset} />
         <TextLink
-          label={translate('auth.signIn.noAccount')}
+          label={getText('auth.signIn.noAccount')}
           color="textSecondary"
           onPress={() => navigation.replace('SignUp')}
         />

@@ -9,7 +9,7 @@ import { useServices } from '@/context/ServicesContext';
 import { signUpSchema } from '@/domain/auth/schemas';
 import { useAuthForm } from '@/hooks/auth/useAuthForm';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SignUpScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -19,14 +19,14 @@ export function SignUpScreen(): ReactElement {
   return (
     <AuthFormScreen
       authForm={authForm}
-      title={translate('auth.signUp.title')}
-      description={translate('auth.signUp.description')}
-      submitLabel={translate('auth.signUp.action')}
+      title={getText('auth.signUp.title')}
+      description={getText('auth.signUp.description')}
+      submitLabel={getText('auth.signUp.action')}
     >
       <EmailField authForm={authForm} />
       <PasswordField authForm={authForm} isNewPassword />
       <TextLink
-        label={translate('auth.signUp.hasAccount')}
+        label={getText('auth.signUp.hasAccount')}
         onPress={() => navigation.replace('SignIn')}
       />
       <LegalNotice />

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { VStack } from '@/components/VStack';
 import { Wordmark } from '@/components/Wordmark';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -20,16 +20,16 @@ export function WelcomeScreen(): ReactElement {
       footer={
         <VStack>
           <Button
-            label={translate('auth.signIn.action')}
+            label={getText('auth.signIn.action')}
             variant="secondary"
             onPress={() => navigation.navigate('SignIn')}
           />
           <Button
-            label={translate('auth.signUp.action')}
+            label={getText('auth.signUp.action')}
             onPress={() => navigation.navigate('SignUp')}
           />
           <Button
-            label={translate('auth.demo.action')}
+            label={getText('auth.demo.action')}
             variant="ghost"
             onPress={() => setIsDemoSheetOpen(true)}
           />
@@ -40,9 +40,9 @@ export function WelcomeScreen(): ReactElement {
       <VStack gap="xs">
         <Wordmark isLarge />
         <AppText role="heading" variant="title">
-          {translate('auth.welcome.promise')}
+          {getText('auth.welcome.promise')}
         </AppText>
-        <AppText color="textSecondary">{translate('auth.welcome.audience')}</AppText>
+        <AppText color="textSecondary">{getText('auth.welcome.audience')}</AppText>
       </VStack>
       <DemoSheet isOpen={isDemoSheetOpen} onClose={() => setIsDemoSheetOpen(false)} />
     </Screen>

@@ -8,7 +8,7 @@ import { Wordmark } from '@/components/Wordmark';
 import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectHasEverSubscribed } from '@/store/billing/billingSelectors';
 import { spacing } from '@/theme/spacing';
 
@@ -37,12 +37,12 @@ export function PaywallScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={translate('billing.title')} leading="back">
+    <Screen title={getText('billing.title')} leading="back">
       {isSubscribed ? (
         <EmptyState
           icon="checkmark-circle-outline"
-          title={translate('billing.active.title')}
-          message={translate('billing.active.message')}
+          title={getText('billing.active.title')}
+          message={getText('billing.active.message')}
         />
       ) : (
         <PaywallContent />

@@ -18,13 +18,13 @@ import { useToday } from '@/context/ClockContext';
 import { addDays } from '@/domain/time/days';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectScoresInRange } from '@/store/burnout/burnoutSelectors';
 
 const DEFAULT_DAY_COUNT = 30;
 const PERIOD_OPTIONS = [DEFAULT_DAY_COUNT, 90, 365].map((count) => ({
   value: count,
-  label: translate('burnout.history.periodOption', { count }),
+  label: getText('burnout.history.periodOption', { count }),
 }));
 
 export function BurnoutHistoryScreen(): ReactElement {
@@ -40,18 +40,18 @@ export function BurnoutHistoryScreen(): ReactElement {
   return (
     <Screen
       leading="back"
-      title={translate('burnout.history.title')}
+      title={getText('burnout.history.title')}
       actions={
         <IconButton
           icon="add"
           variant="filled"
-          accessibilityLabel={translate('burnout.history.addCheckIn')}
+          accessibilityLabel={getText('burnout.history.addCheckIn')}
           onPress={openCheckIn}
         />
       }
     >
       <SegmentedControl
-        accessibilityLabel={translate('burnout.history.period')}
+        accessibilityLabel={getText('burnout.history.period')}
         options={PERIOD_OPTIONS}
         value={dayCount}
         onChange={setDayCount}
@@ -76,19 +76,19 @@ export function BurnoutHistoryScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="pulse-outline"
-          title={translate('burnout.history.emptyTitle')}
-          message={translate('burnout.history.emptyMessage')}
-          actionLabel={translate('burnout.history.checkIn')}
+          title={getText('burnout.history.emptyTitle')}
+          message={getText('burnout.history.emptyMessage')}
+          actionLabel={getText('burnout.history.checkIn')}
           onAction={openCheckIn}
         />
       )}
       <DeferredContent>
         <FormulaCard />
-        <RowGroup footnote={translate('burnout.disclaimer')}>
+        <RowGroup footnote={getText('burnout.disclaimer')}>
           <Row
             icon="heart-outline"
-            title={translate('burnout.support.title')}
-            subtitle={translate('burnout.support.openHint')}
+            title={getText('burnout.support.title')}
+            subtitle={getText('burnout.support.openHint')}
             onPress={() => navigation.navigate('Support')}
           />
         </RowGroup>

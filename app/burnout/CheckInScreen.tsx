@@ -7,7 +7,7 @@ import { useToday } from '@/context/ClockContext';
 import { getCheckInSlot } from '@/domain/burnout/checkIns';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useLocalTime } from '@/hooks/useLocalTime';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function CheckInScreen(): ReactElement {
   const params = useRouteParams<'CheckIn'>();
@@ -18,7 +18,7 @@ export function CheckInScreen(): ReactElement {
 
   if (isSaved) return <CheckInResult day={day} />;
   return (
-    <WellbeingConsentGate title={translate('burnout.checkIn.title')}>
+    <WellbeingConsentGate title={getText('burnout.checkIn.title')}>
       <CheckInForm
         day={day}
         initialSlot={params?.slot ?? currentSlot}

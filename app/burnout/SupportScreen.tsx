@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { getCountryName } from '@/content/countries';
 import { SUPPORT_COUNTRY_CODES } from '@/content/supportLines';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectOptionalProfile } from '@/store/profile/profileSelectors';
 
 const OTHER_COUNTRY = 'other';
@@ -18,8 +18,7 @@ const OTHER_COUNTRY = 'other';
 function listCountryOptions(homeCountry: string): SelectOption<string>[] {
   return [...new Set([homeCountry, ...SUPPORT_COUNTRY_CODES, OTHER_COUNTRY])].map((code) => ({
     value: code,
-    label:
-      code === OTHER_COUNTRY ? translate('burnout.support.otherCountry') : getCountryName(code),
+    label: code === OTHER_COUNTRY ? getText('burnout.support.otherCountry') : getCountryName(code),
   }));
 }
 
@@ -30,10 +29,10 @@ export function SupportScreen(): ReactElement {
   const [countryCode, setCountryCode] = useState(homeCountry);
 
   return (
-    <Screen leading="back" title={translate('burnout.support.title')}>
-      <AppText variant="secondary">{translate('burnout.support.introduction')}</AppText>
+    <Screen leading="back" title={getText('burnout.support.title')}>
+      <AppText variant="secondary">{getText('burnout.support.introduction')}</AppText>
       <ChipGroup
-        label={translate('burnout.support.country')}
+        label={getText('burnout.support.country')}
         options={listCountryOptions(homeCountry)}
         selected={countryCode}
         onSelect={setCountryCode}

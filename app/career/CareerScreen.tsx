@@ -5,7 +5,7 @@ import { listProfessionFields } from '@/components/career/listProfessionFields';
 import { PlanOverview } from '@/components/career/PlanOverview';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
@@ -20,7 +20,7 @@ export function CareerScreen(): ReactElement {
   return (
     <Screen
       key={plan?.id}
-      title={translate('career.title')}
+      title={getText('career.title')}
       subtitle={plan ? professionSummary : undefined}
     >
       {plan ? <PlanOverview plan={plan} /> : <EmptyPlan />}

@@ -7,7 +7,7 @@ import { DiscardDialog } from '@/components/DiscardDialog';
 import { Screen } from '@/components/Screen';
 import { useMilestoneEditor } from '@/hooks/career/useMilestoneEditor';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function MilestoneEditorScreen(): ReactElement {
   const params = useRouteParams<'MilestoneEditor'>();
@@ -17,19 +17,19 @@ export function MilestoneEditorScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(
+      title={getText(
         record ? 'career.milestoneEditor.editTitle' : 'career.milestoneEditor.newTitle',
       )}
       leading="close"
       actions={
         record && (
           <DeleteButton
-            accessibilityLabel={translate('career.milestoneEditor.delete')}
+            accessibilityLabel={getText('career.milestoneEditor.delete')}
             onPress={() => deleteAndClose(record)}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+      footer={<Button label={getText('common.save')} onPress={submitForm} />}
     >
       <MilestoneFormFields
         control={control}

@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { isMilestoneUnfinished } from '@/domain/career/milestones';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan, selectPlanMilestones } from '@/store/career/careerSelectors';
 import { setPromotionDate } from '@/store/career/planThunks';
 
@@ -28,10 +28,10 @@ export function MilestonesScreen(): ReactElement {
     return (
       <Screen
         key="reordering"
-        title={translate('career.milestones.reorder')}
+        title={getText('career.milestones.reorder')}
         leading="back"
         onLeadingPress={() => setIsReordering(false)}
-        footer={<Button label={translate('common.done')} onPress={() => setIsReordering(false)} />}
+        footer={<Button label={getText('common.done')} onPress={() => setIsReordering(false)} />}
       >
         <MilestoneReorderList milestones={unfinishedMilestones} />
       </Screen>
@@ -40,14 +40,14 @@ export function MilestonesScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate('career.milestones.title')}
+      title={getText('career.milestones.title')}
       leading="back"
       actions={
         unfinishedMilestones.length > 1 && (
           <IconButton
             icon="swap-vertical"
             variant="filled"
-            accessibilityLabel={translate('career.milestones.reorder')}
+            accessibilityLabel={getText('career.milestones.reorder')}
             onPress={() => setIsReordering(true)}
           />
         )
@@ -55,7 +55,7 @@ export function MilestonesScreen(): ReactElement {
       footer={
         <Button
           icon="add"
-          label={translate('career.milestones.add')}
+          label={getText('career.milestones.add')}
           onPress={() => navigation.navigate('MilestoneEditor')}
         />
       }
@@ -74,8 +74,8 @@ export function MilestonesScreen(): ReactElement {
       {milestones.length === 0 && (
         <EmptyState
           icon="flag-outline"
-          title={translate('career.milestones.emptyTitle')}
-          message={translate('career.milestones.emptyMessage')}
+          title={getText('career.milestones.emptyTitle')}
+          message={getText('career.milestones.emptyMessage')}
         />
       )}
     </Screen>

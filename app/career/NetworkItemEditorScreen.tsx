@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { Screen } from '@/components/Screen';
 import { useNetworkItemEditor } from '@/hooks/career/useNetworkItemEditor';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function NetworkItemEditorScreen(): ReactElement {
   const params = useRouteParams<'NetworkItemEditor'>();
@@ -17,23 +17,23 @@ export function NetworkItemEditorScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(record ? 'career.network.editTitle' : 'career.network.newTitle')}
+      title={getText(record ? 'career.network.editTitle' : 'career.network.newTitle')}
       leading="close"
       actions={
         record && (
           <DeleteButton
-            accessibilityLabel={translate('career.network.delete')}
+            accessibilityLabel={getText('career.network.delete')}
             onPress={() => deleteAndClose(record)}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+      footer={<Button label={getText('common.save')} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
         name="text"
-        label={translate('career.network.text')}
-        placeholder={translate('career.network.textPlaceholder')}
+        label={getText('career.network.text')}
+        placeholder={getText('career.network.textPlaceholder')}
         multiline
         autoFocus={record === null}
       />

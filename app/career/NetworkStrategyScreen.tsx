@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanNetworkItems } from '@/store/career/careerSelectors';
 
 export function NetworkStrategyScreen(): ReactElement {
@@ -17,19 +17,19 @@ export function NetworkStrategyScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate('career.network.title')}
+      title={getText('career.network.title')}
       leading="back"
       footer={
         <Button
           icon="add"
-          label={translate('career.network.add')}
+          label={getText('career.network.add')}
           onPress={() => navigation.navigate('NetworkItemEditor')}
         />
       }
     >
       {networkItems.length > 0 ? (
         <>
-          <AppText variant="secondary">{translate('career.network.intro')}</AppText>
+          <AppText variant="secondary">{getText('career.network.intro')}</AppText>
           <RowGroup>
             {networkItems.map((item) => (
               <NetworkItemRow key={item.id} item={item} />
@@ -39,8 +39,8 @@ export function NetworkStrategyScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="people-outline"
-          title={translate('career.network.emptyTitle')}
-          message={translate('career.network.emptyMessage')}
+          title={getText('career.network.emptyTitle')}
+          message={getText('career.network.emptyMessage')}
         />
       )}
     </Screen>

@@ -8,7 +8,7 @@ import { ReadOnlyPlan } from '@/components/career/ReadOnlyPlan';
 import { Screen } from '@/components/Screen';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import {
   selectPlanMilestones,
   selectPlanNetworkItems,
@@ -26,7 +26,7 @@ export function PastPlanScreen(): ReactElement {
   const networkItems = useAppSelector((state) => selectPlanNetworkItems(state, planId));
 
   return (
-    <Screen title={translate('career.history.planTitle')} leading="back">
+    <Screen title={getText('career.history.planTitle')} leading="back">
       {plan && (
         <Card leadIn={formatPlanPeriod(plan)} title={formatLevelPair(plan, country)}>
           <PlanProgress milestones={milestones} />

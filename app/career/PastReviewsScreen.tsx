@@ -10,7 +10,7 @@ import { listContentStyle, Screen } from '@/components/Screen';
 import { combineSkillRatings } from '@/domain/career/skillMovement';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan, selectPlanReviews } from '@/store/career/careerSelectors';
 import { selectRecords } from '@/store/records/recordSelectors';
 
@@ -21,7 +21,7 @@ export function PastReviewsScreen(): ReactElement {
   const currentPlanReviews = useAppSelector(selectPlanReviews);
 
   return (
-    <Screen title={translate('career.pastReviews.title')} leading="back" isScrollable={false}>
+    <Screen title={getText('career.pastReviews.title')} leading="back" isScrollable={false}>
       <FlatList
         data={[...allReviews].reverse()}
         keyExtractor={(review) => review.id}
@@ -29,7 +29,7 @@ export function PastReviewsScreen(): ReactElement {
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           currentPlanReviews.length > 1 ? (
-            <Card variant="featured" leadIn={translate('career.pastReviews.overall')}>
+            <Card variant="featured" leadIn={getText('career.pastReviews.overall')}>
               <SkillMovementList ratings={combineSkillRatings(currentPlanReviews)} />
             </Card>
           ) : null
@@ -38,9 +38,9 @@ export function PastReviewsScreen(): ReactElement {
           plan ? (
             <EmptyState
               icon="trending-up-outline"
-              title={translate('career.pastReviews.emptyTitle')}
-              message={translate('career.pastReviews.emptyMessage')}
-              actionLabel={translate('career.review.start')}
+              title={getText('career.pastReviews.emptyTitle')}
+              message={getText('career.pastReviews.emptyMessage')}
+              actionLabel={getText('career.review.start')}
               onAction={() => navigation.navigate('PlanReview')}
             />
           ) : (

@@ -13,7 +13,7 @@ import { generatePlan } from '@/domain/career/generatePlan';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanMilestones, selectPlanSkillGaps } from '@/store/career/careerSelectors';
 import { acceptPlanDraft } from '@/store/career/planThunks';
 import { selectProfile } from '@/store/profile/profileSelectors';
@@ -40,19 +40,19 @@ export function PlanDraftScreen(): ReactElement {
 
   function acceptDraft(): void {
     dispatch(acceptPlanDraft({ ...levels, promotionDate }));
-    showToast({ message: translate('career.draft.accepted') });
+    showToast({ message: getText('career.draft.accepted') });
     navigation.popTo('Tabs', { screen: 'Career' });
   }
 
   return (
     <Screen
-      title={translate('career.draft.title')}
+      title={getText('career.draft.title')}
       subtitle={formatLevelPair(levels, country)}
       leading="back"
-      footer={<Button label={translate('career.draft.accept')} onPress={acceptDraft} />}
+      footer={<Button label={getText('career.draft.accept')} onPress={acceptDraft} />}
     >
       <AppText variant="secondary">
-        {translate(stages.length > 0 ? 'career.draft.intro' : 'career.target.topLevel')}
+        {getText(stages.length > 0 ? 'career.draft.intro' : 'career.target.topLevel')}
       </AppText>
       {stages.length > 0 && (
         <PromotionDateField value={promotionDate} onChange={setPromotionDate} />

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPastPlans } from '@/store/career/careerSelectors';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
@@ -17,8 +17,8 @@ export function PlanHistoryScreen(): ReactElement {
   const pastPlans = useAppSelector(selectPastPlans);
 
   return (
-    <Screen title={translate('career.history.title')} leading="back">
-      <RowGroup footnote={translate('career.history.footnote')}>
+    <Screen title={getText('career.history.title')} leading="back">
+      <RowGroup footnote={getText('career.history.footnote')}>
         {pastPlans.map((plan) => (
           <Row
             key={plan.id}

@@ -4,7 +4,7 @@ import { NoPlanState } from '@/components/career/NoPlanState';
 import { ReviewFlow } from '@/components/career/review/ReviewFlow';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 
 export function PlanReviewScreen(): ReactElement {
@@ -12,7 +12,7 @@ export function PlanReviewScreen(): ReactElement {
   if (plan) return <ReviewFlow plan={plan} />;
 
   return (
-    <Screen title={translate('career.review.title')} leading="close">
+    <Screen title={getText('career.review.title')} leading="close">
       <NoPlanState />
     </Screen>
   );

@@ -16,7 +16,7 @@ import { hasSameLevels, type LevelPair } from '@/domain/career/levelPair';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
@@ -38,11 +38,11 @@ export function PlanTargetScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(isPromotion ? 'career.target.promotionTitle' : 'career.target.title')}
+      title={getText(isPromotion ? 'career.target.promotionTitle' : 'career.target.title')}
       leading="back"
       footer={
         <Button
-          label={translate('career.target.preview')}
+          label={getText('career.target.preview')}
           isDisabled={plan !== null && hasSameLevels(plan, levels)}
           onPress={() => navigation.navigate('PlanDraft', levels)}
         />
@@ -50,9 +50,9 @@ export function PlanTargetScreen(): ReactElement {
     >
       {isPromotion && (
         <>
-          <AppText variant="secondary">{translate('career.target.congratulations')}</AppText>
+          <AppText variant="secondary">{getText('career.target.congratulations')}</AppText>
           <ChipGroup
-            label={translate('career.target.newLevel')}
+            label={getText('career.target.newLevel')}
             options={getTargetLevels(currentLevel, country).map(({ id, label }) => ({
               value: id,
               label,
@@ -63,9 +63,9 @@ export function PlanTargetScreen(): ReactElement {
         </>
       )}
       {targetLevels.length > 0 ? (
-        <Field label={translate('career.target.nextTarget')}>
+        <Field label={getText('career.target.nextTarget')}>
           <ChoiceGroup
-            accessibilityLabel={translate('career.target.nextTarget')}
+            accessibilityLabel={getText('career.target.nextTarget')}
             options={targetLevels.map(({ id, label, hint }) => ({
               value: id,
               title: label,
@@ -76,9 +76,9 @@ export function PlanTargetScreen(): ReactElement {
           />
         </Field>
       ) : (
-        <Banner tone="accent" icon="ribbon-outline" message={translate('career.target.topLevel')} />
+        <Banner tone="accent" icon="ribbon-outline" message={getText('career.target.topLevel')} />
       )}
-      {plan && <AppText variant="caption">{translate('career.target.historyNote')}</AppText>}
+      {plan && <AppText variant="caption">{getText('career.target.historyNote')}</AppText>}
     </Screen>
   );
 }

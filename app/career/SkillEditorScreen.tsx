@@ -10,7 +10,7 @@ import { RatingInput } from '@/components/RatingInput';
 import { Screen } from '@/components/Screen';
 import { useSkillEditor } from '@/hooks/career/useSkillEditor';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SkillEditorScreen(): ReactElement {
   const params = useRouteParams<'SkillEditor'>();
@@ -22,32 +22,32 @@ export function SkillEditorScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(record ? 'career.skillEditor.editTitle' : 'career.skillEditor.newTitle')}
+      title={getText(record ? 'career.skillEditor.editTitle' : 'career.skillEditor.newTitle')}
       leading="close"
       actions={
         record && (
           <DeleteButton
-            accessibilityLabel={translate('career.skillEditor.delete')}
+            accessibilityLabel={getText('career.skillEditor.delete')}
             onPress={() => deleteAndClose(record)}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+      footer={<Button label={getText('common.save')} onPress={submitForm} />}
     >
       <FormTextField
         control={control}
         name="skill"
-        label={translate('career.skillEditor.name')}
-        placeholder={translate('career.skillEditor.namePlaceholder')}
+        label={getText('career.skillEditor.name')}
+        placeholder={getText('career.skillEditor.namePlaceholder')}
       />
       <RatingInput
-        label={translate('career.skillEditor.current')}
+        label={getText('career.skillEditor.current')}
         value={current.value}
         onChange={current.onChange}
       />
       <SkillRubricCard templateSkillId={record?.templateSkillId ?? null} />
       <RatingInput
-        label={translate('career.skillEditor.required')}
+        label={getText('career.skillEditor.required')}
         value={required.value}
         onChange={required.onChange}
       />

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 
 export function SkillGapsScreen(): ReactElement {
@@ -17,19 +17,19 @@ export function SkillGapsScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate('career.skills.title')}
+      title={getText('career.skills.title')}
       leading="back"
       footer={
         <Button
           icon="add"
-          label={translate('career.skills.add')}
+          label={getText('career.skills.add')}
           onPress={() => navigation.navigate('SkillEditor')}
         />
       }
     >
       {skillGaps.length > 0 ? (
         <>
-          <AppText variant="secondary">{translate('career.skills.intro')}</AppText>
+          <AppText variant="secondary">{getText('career.skills.intro')}</AppText>
           <RowGroup>
             {skillGaps.map((skillGap) => (
               <SkillGapRow
@@ -43,8 +43,8 @@ export function SkillGapsScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="bar-chart-outline"
-          title={translate('career.skills.emptyTitle')}
-          message={translate('career.skills.emptyMessage')}
+          title={getText('career.skills.emptyTitle')}
+          message={getText('career.skills.emptyMessage')}
         />
       )}
     </Screen>

@@ -13,7 +13,7 @@ import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useActivePause } from '@/hooks/pause/useActivePause';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectAiConsent } from '@/store/ai/aiSelectors';
 
 export function CoachScreen(): ReactElement {
@@ -25,13 +25,13 @@ export function CoachScreen(): ReactElement {
   if (!isSubscribed) return <LapsedCoach />;
   return (
     <Screen
-      title={translate('coach.title')}
-      subtitle={translate(`coach.mode.${consent}`)}
+      title={getText('coach.title')}
+      subtitle={getText(`coach.mode.${consent}`)}
       actions={
         <IconButton
           icon="pause"
           variant={isPaused ? 'accent' : 'filled'}
-          accessibilityLabel={translate(isPaused ? 'pause.activeTitle' : 'pause.title')}
+          accessibilityLabel={getText(isPaused ? 'pause.activeTitle' : 'pause.title')}
           onPress={() => navigation.navigate('Pause')}
         />
       }

@@ -15,7 +15,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const PRESET_MINUTES = [5, 10, 15, 20, 30, 45, 60];
 
@@ -37,26 +37,26 @@ export function StepEditorScreen(): ReactElement {
     if (!navigation.isFocused()) return;
 
     if (isTextRepeated(fields.text, chain)) {
-      setError('text', { message: translate('coach.editor.repeatedError') });
+      setError('text', { message: getText('coach.editor.repeatedError') });
     } else if (saveFields(fields)) {
       guard.allowLeaving();
       navigation.goBack();
     } else {
-      setError('text', { message: translate('coach.editor.obsoleteError') });
+      setError('text', { message: getText('coach.editor.obsoleteError') });
     }
   }
 
   return (
     <Screen
-      title={translate(isNewStep ? 'coach.editor.writeTitle' : 'coach.editor.editTitle')}
+      title={getText(isNewStep ? 'coach.editor.writeTitle' : 'coach.editor.editTitle')}
       leading="close"
-      footer={<Button label={translate('common.save')} onPress={handleSubmit(saveStep)} />}
+      footer={<Button label={getText('common.save')} onPress={handleSubmit(saveStep)} />}
     >
       <FormTextField
         control={control}
         name="text"
-        label={translate('coach.editor.textLabel')}
-        hint={translate('coach.editor.textHint')}
+        label={getText('coach.editor.textLabel')}
+        hint={getText('coach.editor.textHint')}
         multiline
         minLines={5}
       />
@@ -65,7 +65,7 @@ export function StepEditorScreen(): ReactElement {
         name="minutes"
         render={({ field }) => (
           <ChipGroup
-            label={translate('coach.editor.minutesLabel')}
+            label={getText('coach.editor.minutesLabel')}
             options={minutesOptions}
             selected={field.value}
             onSelect={field.onChange}
@@ -79,8 +79,8 @@ export function StepEditorScreen(): ReactElement {
           render={({ field }) => (
             <SwitchRow
               icon="flash-outline"
-              title={translate('coach.step.deepWork')}
-              subtitle={translate('coach.editor.deepWorkHint')}
+              title={getText('coach.step.deepWork')}
+              subtitle={getText('coach.editor.deepWorkHint')}
               isOn={field.value}
               onChange={field.onChange}
             />

@@ -5,7 +5,7 @@ import { EntryEditForm } from '@/components/diary/EntryEditForm';
 import { MissingEntry } from '@/components/diary/MissingEntry';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecord } from '@/store/records/recordSelectors';
 
 export function DiaryEditorScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function DiaryEditorScreen(): ReactElement {
   if (entry === null) return <MissingEntry />;
 
   return (
-    <WellbeingConsentGate title={translate('diary.entry.edit')}>
+    <WellbeingConsentGate title={getText('diary.entry.edit')}>
       <EntryEditForm entry={entry} />
     </WellbeingConsentGate>
   );

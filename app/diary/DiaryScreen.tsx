@@ -4,7 +4,7 @@ import { WellbeingConsentGate } from '@/components/burnout/WellbeingConsentGate'
 import { DraftEditor } from '@/components/diary/DraftEditor';
 import { DraftRecorder } from '@/components/diary/DraftRecorder';
 import { useDictation } from '@/hooks/diary/useDictation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function DiaryScreen(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
@@ -16,7 +16,7 @@ export function DiaryScreen(): ReactElement {
   }
 
   return (
-    <WellbeingConsentGate title={translate('diary.title')}>
+    <WellbeingConsentGate title={getText('diary.title')}>
       {isEditing || !dictation.isSupported ? (
         <DraftEditor dictation={dictation} onRecord={resumeRecording} />
       ) : (

@@ -12,7 +12,7 @@ import { getYearEnd } from '@/domain/hours/billingYear';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectHoursProgress } from '@/store/hours/hoursSelectors';
 
 export function HoursPaceScreen(): ReactElement {
@@ -26,12 +26,12 @@ export function HoursPaceScreen(): ReactElement {
 
   if (!progress) {
     return (
-      <Screen title={translate('hours.title')} leading="back">
+      <Screen title={getText('hours.title')} leading="back">
         <EmptyState
           icon="speedometer-outline"
-          title={translate('hours.emptyTitle')}
-          message={translate('hours.emptyMessage')}
-          actionLabel={translate('hours.setTarget')}
+          title={getText('hours.emptyTitle')}
+          message={getText('hours.emptyMessage')}
+          actionLabel={getText('hours.setTarget')}
           onAction={openEditor}
         />
       </Screen>
@@ -45,8 +45,8 @@ export function HoursPaceScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate('hours.title')}
-      subtitle={translate('hours.range', {
+      title={getText('hours.title')}
+      subtitle={getText('hours.range', {
         firstDay: formatDay(target.yearStart, 'withYear'),
         lastDay,
       })}
@@ -55,7 +55,7 @@ export function HoursPaceScreen(): ReactElement {
         <IconButton
           icon="create-outline"
           variant="filled"
-          accessibilityLabel={translate('hours.editTarget')}
+          accessibilityLabel={getText('hours.editTarget')}
           onPress={openEditor}
         />
       }
@@ -64,8 +64,8 @@ export function HoursPaceScreen(): ReactElement {
       {hasYearEnded ? (
         <Banner
           tone="info"
-          message={translate('hours.yearEnded', { day: lastDay })}
-          actionLabel={translate('hours.startNextYear')}
+          message={getText('hours.yearEnded', { day: lastDay })}
+          actionLabel={getText('hours.startNextYear')}
           onAction={openEditor}
         />
       ) : (
@@ -73,8 +73,8 @@ export function HoursPaceScreen(): ReactElement {
       )}
       {pace.missingWeekCount > 0 && (
         <Banner
-          message={translate('hours.missingWeeks', { count: pace.missingWeekCount })}
-          actionLabel={hasYearEnded ? undefined : translate('hours.updateTotal')}
+          message={getText('hours.missingWeeks', { count: pace.missingWeekCount })}
+          actionLabel={hasYearEnded ? undefined : getText('hours.updateTotal')}
           onAction={openEditor}
         />
       )}

@@ -11,7 +11,7 @@ import { useToday } from '@/context/ClockContext';
 import { getCurrentYearStart } from '@/domain/hours/billingYear';
 import { useHoursTargetEditor } from '@/hooks/hours/useHoursTargetEditor';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function HoursTargetEditorScreen(): ReactElement {
   const today = useToday();
@@ -20,23 +20,23 @@ export function HoursTargetEditorScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate('hours.editor.title')}
+      title={getText('hours.editor.title')}
       leading="close"
       actions={
         hasTarget && (
           <DeleteButton
-            accessibilityLabel={translate('hours.editor.remove')}
+            accessibilityLabel={getText('hours.editor.remove')}
             onPress={removeTarget}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitTarget} />}
+      footer={<Button label={getText('common.save')} onPress={submitTarget} />}
     >
       <FormTextField
         control={control}
         name="annualHours"
-        label={translate('hours.editor.annualHours')}
-        placeholder={translate('hours.editor.annualPlaceholder')}
+        label={getText('hours.editor.annualHours')}
+        placeholder={getText('hours.editor.annualPlaceholder')}
         keyboardType="decimal-pad"
       />
       <Controller
@@ -44,7 +44,7 @@ export function HoursTargetEditorScreen(): ReactElement {
         name="yearStart"
         render={({ field }) => (
           <DateField
-            label={translate('hours.editor.yearStart')}
+            label={getText('hours.editor.yearStart')}
             value={field.value}
             maxDay={today}
             onChange={(day) => field.onChange(getCurrentYearStart(day, today))}
@@ -55,16 +55,16 @@ export function HoursTargetEditorScreen(): ReactElement {
         <FormTextField
           control={control}
           name="openingHours"
-          label={translate('hours.editor.openingHours', { day: formatDay(lastOpeningDay) })}
-          hint={translate(hasTarget ? 'hours.editor.openingEditHint' : 'hours.editor.openingHint')}
+          label={getText('hours.editor.openingHours', { day: formatDay(lastOpeningDay) })}
+          hint={getText(hasTarget ? 'hours.editor.openingEditHint' : 'hours.editor.openingHint')}
           keyboardType="numbers-and-punctuation"
         />
       )}
       <FormTextField
         control={control}
         name="plannedLeaveDays"
-        label={translate('hours.editor.leaveDays')}
-        hint={translate('hours.editor.leaveHint')}
+        label={getText('hours.editor.leaveDays')}
+        hint={getText('hours.editor.leaveHint')}
         keyboardType="decimal-pad"
       />
       <DiscardDialog {...discardDialogProps} />

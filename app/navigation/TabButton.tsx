@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import type { TabParams } from '@/hooks/navigation/routeParams';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { opacities } from '@/theme/spacing';
 import { fontScaleLimits } from '@/theme/typography';
 
@@ -22,7 +22,7 @@ interface TabButtonProps {
 }
 
 export function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement {
-  const label = translate(`home.tabs.${name}`);
+  const label = getText(`home.tabs.${name}`);
   const color = isSelected ? 'accent' : 'textMuted';
 
   return (

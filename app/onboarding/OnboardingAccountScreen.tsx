@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { AccountActions } from '@/components/account/AccountActions';
 import { Screen } from '@/components/Screen';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function OnboardingAccountScreen(): ReactElement {
   return (
-    <Screen title={translate('onboarding.account')} leading="back">
+    <Screen title={getText('onboarding.account')} leading="back">
       <AccountActions />
     </Screen>
   );

@@ -7,12 +7,12 @@ import { PageHeading } from '@/components/PageHeading';
 import { Screen } from '@/components/Screen';
 import { useOnboarding } from '@/hooks/onboarding/useOnboarding';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function OnboardingScreen(): ReactElement {
   const onboarding = useOnboarding();
   const { step, stepNumber, stepCount, isSubmitting, goToNextStep, goToPreviousStep } = onboarding;
-  const title = translate(`onboarding.${step}.title`);
+  const title = getText(`onboarding.${step}.title`);
   useAnnouncement(title);
 
   return (
@@ -22,10 +22,10 @@ export function OnboardingScreen(): ReactElement {
         <OnboardingHeader stepNumber={stepNumber} stepCount={stepCount} onBack={goToPreviousStep} />
       }
       footer={
-        <Button label={translate('common.continue')} isBusy={isSubmitting} onPress={goToNextStep} />
+        <Button label={getText('common.continue')} isBusy={isSubmitting} onPress={goToNextStep} />
       }
     >
-      <PageHeading title={title} description={translate(`onboarding.${step}.description`)} />
+      <PageHeading title={title} description={getText(`onboarding.${step}.description`)} />
       <OnboardingStepContent onboarding={onboarding} />
     </Screen>
   );

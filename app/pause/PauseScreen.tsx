@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useActivePause } from '@/hooks/pause/useActivePause';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { endPause, savePause } from '@/store/pause/pauseThunks';
 import type { AppThunk } from '@/store/types';
 
@@ -35,8 +35,8 @@ export function PauseScreen(): ReactElement {
   const reasonOptions = pauseSchema.shape.reason.options.map((value) => ({
     value,
     icon: REASON_ICONS[value],
-    title: translate(`pause.reasons.${value}.title`),
-    description: translate(`pause.reasons.${value}.description`),
+    title: getText(`pause.reasons.${value}.title`),
+    description: getText(`pause.reasons.${value}.description`),
   }));
 
   function dispatchAndClose(thunk: AppThunk): void {
@@ -47,14 +47,14 @@ export function PauseScreen(): ReactElement {
   const footer = (
     <>
       <Button
-        label={translate('pause.submit', { day: formatDay(resumeDay) })}
+        label={getText('pause.submit', { day: formatDay(resumeDay) })}
         isDisabled={!isValidResumeDay(resumeDay, today)}
         onPress={() => dispatchAndClose(savePause({ reason, resumeDay }))}
       />
       {pause && (
         <Button
           variant="secondary"
-          label={translate('pause.end')}
+          label={getText('pause.end')}
           onPress={() => dispatchAndClose(endPause())}
         />
       )}
@@ -63,13 +63,13 @@ export function PauseScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(pause ? 'pause.activeTitle' : 'pause.title')}
+      title={getText(pause ? 'pause.activeTitle' : 'pause.title')}
       leading="close"
       footer={footer}
     >
-      <AppText variant="secondary">{translate('pause.description')}</AppText>
+      <AppText variant="secondary">{getText('pause.description')}</AppText>
       <ChoiceGroup
-        accessibilityLabel={translate('pause.reasonLabel')}
+        accessibilityLabel={getText('pause.reasonLabel')}
         options={reasonOptions}
         value={reason}
         onChange={setReason}

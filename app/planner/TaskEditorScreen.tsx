@@ -9,7 +9,7 @@ import { TaskFormFields } from '@/components/planner/TaskFormFields';
 import { TaskFormWarning } from '@/components/planner/TaskFormWarning';
 import { Screen } from '@/components/Screen';
 import { useTaskEditor } from '@/hooks/planner/useTaskEditor';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Above this text size, a pinned warning and the keyboard would cover the whole form. */
 const MAX_PINNED_WARNING_FONT_SCALE = 1.3;
@@ -21,12 +21,12 @@ export function TaskEditorScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(savedTask ? 'planner.editor.editTitle' : 'planner.editor.newTitle')}
+      title={getText(savedTask ? 'planner.editor.editTitle' : 'planner.editor.newTitle')}
       leading="close"
       actions={
         savedTask && (
           <DeleteButton
-            accessibilityLabel={translate('planner.editor.delete')}
+            accessibilityLabel={getText('planner.editor.delete')}
             onPress={deleteAndClose}
           />
         )
@@ -34,14 +34,14 @@ export function TaskEditorScreen(): ReactElement {
       footer={
         <>
           {isWarningPinned && warning}
-          <Button label={translate('common.save')} onPress={submitForm} />
+          <Button label={getText('common.save')} onPress={submitForm} />
         </>
       }
     >
       {!isWarningPinned && warning}
       <TaskFormFields control={form.control} isNewTask={savedTask === null} onSubmit={submitForm} />
       {savedTask?.source === 'coach' && (
-        <Banner tone="neutral" message={translate('planner.editor.coachTaskNote')} />
+        <Banner tone="neutral" message={getText('planner.editor.coachTaskNote')} />
       )}
       <DiscardDialog {...discardDialogProps} />
     </Screen>

@@ -9,7 +9,7 @@ import { RemoveNameButton } from '@/components/privacy/RemoveNameButton';
 import { Screen } from '@/components/Screen';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useClientEditor } from '@/hooks/privacy/useClientEditor';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function ClientEditorScreen(): ReactElement {
   const params = useRouteParams<'ClientEditor'>();
@@ -20,32 +20,30 @@ export function ClientEditorScreen(): ReactElement {
   return (
     <Screen
       leading="close"
-      title={translate(client ? 'privacy.clientEditor.editTitle' : 'privacy.clientEditor.newTitle')}
-      subtitle={
-        client ? translate('privacy.names.sentAs', { codeName: client.codeName }) : undefined
-      }
+      title={getText(client ? 'privacy.clientEditor.editTitle' : 'privacy.clientEditor.newTitle')}
+      subtitle={client ? getText('privacy.names.sentAs', { codeName: client.codeName }) : undefined}
       actions={
         client && (
           <RemoveNameButton
-            label={translate('privacy.clientEditor.remove')}
+            label={getText('privacy.clientEditor.remove')}
             name={client.name}
             onRemove={() => removeClient(client.id)}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+      footer={<Button label={getText('common.save')} onPress={submitForm} />}
     >
       <FormTextField
         control={form.control}
         name="name"
-        label={translate('privacy.clientEditor.name')}
-        hint={translate('privacy.clientEditor.nameHint')}
+        label={getText('privacy.clientEditor.name')}
+        hint={getText('privacy.clientEditor.nameHint')}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={client === null}
       />
       <FormProvider {...form}>
-        <OtherNamesFields aliasesHint={translate('privacy.clientEditor.aliasesHint')} />
+        <OtherNamesFields aliasesHint={getText('privacy.clientEditor.aliasesHint')} />
       </FormProvider>
       <DiscardDialog {...discardDialogProps} />
     </Screen>

@@ -10,7 +10,7 @@ import { TextField } from '@/components/TextField';
 import { searchClients } from '@/domain/privacy/listedNames';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectClientsByName } from '@/store/privacy/privacySelectors';
 
 const MIN_SEARCHABLE_CLIENT_COUNT = 8;
@@ -23,12 +23,12 @@ export function ClientsScreen(): ReactElement {
 
   if (clients.length === 0) {
     return (
-      <Screen leading="back" title={translate('privacy.clients.title')}>
+      <Screen leading="back" title={getText('privacy.clients.title')}>
         <EmptyState
           icon="shield-checkmark-outline"
-          title={translate('privacy.clients.emptyTitle')}
-          message={translate('privacy.clients.emptyMessage')}
-          actionLabel={translate('privacy.clients.add')}
+          title={getText('privacy.clients.emptyTitle')}
+          message={getText('privacy.clients.emptyMessage')}
+          actionLabel={getText('privacy.clients.add')}
           onAction={() => navigation.navigate('ClientEditor')}
         />
       </Screen>
@@ -38,14 +38,14 @@ export function ClientsScreen(): ReactElement {
   return (
     <Screen
       leading="back"
-      title={translate('privacy.clients.title')}
-      subtitle={translate('privacy.clients.count', { count: clients.length })}
+      title={getText('privacy.clients.title')}
+      subtitle={getText('privacy.clients.count', { count: clients.length })}
       isScrollable={false}
       header={
         isSearchable && (
           <TextField
-            label={translate('privacy.clients.search')}
-            placeholder={translate('privacy.clients.search')}
+            label={getText('privacy.clients.search')}
+            placeholder={getText('privacy.clients.search')}
             isLabelHidden
             icon="search"
             autoCorrect={false}
@@ -58,7 +58,7 @@ export function ClientsScreen(): ReactElement {
       footer={
         <Button
           icon="add"
-          label={translate('privacy.clients.add')}
+          label={getText('privacy.clients.add')}
           onPress={() => navigation.navigate('ClientEditor')}
         />
       }
@@ -70,11 +70,11 @@ export function ClientsScreen(): ReactElement {
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           query === '' ? (
-            <AppText variant="secondary">{translate('privacy.clients.hint')}</AppText>
+            <AppText variant="secondary">{getText('privacy.clients.hint')}</AppText>
           ) : null
         }
         ListEmptyComponent={
-          <AppText variant="secondary">{translate('privacy.clients.noMatch')}</AppText>
+          <AppText variant="secondary">{getText('privacy.clients.noMatch')}</AppText>
         }
         renderItem={({ item: client }) => (
           <ClientCard

@@ -13,7 +13,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { VStack } from '@/components/VStack';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const DESTINATIONS = [
   { name: 'phone', icon: 'phone-portrait-outline' },
@@ -27,30 +27,30 @@ export function PrivacyScreen(): ReactElement {
   const { isDemo } = useSession();
 
   return (
-    <Screen leading="back" title={translate('privacy.screen.title')}>
-      <Card variant="featured" gap="xxs" title={translate('privacy.screen.promiseTitle')}>
-        <AppText variant="secondary">{translate('privacy.screen.promise')}</AppText>
+    <Screen leading="back" title={getText('privacy.screen.title')}>
+      <Card variant="featured" gap="xxs" title={getText('privacy.screen.promiseTitle')}>
+        <AppText variant="secondary">{getText('privacy.screen.promise')}</AppText>
       </Card>
       {!isDemo && (
-        <RowGroup title={translate('privacy.consents.title')}>
+        <RowGroup title={getText('privacy.consents.title')}>
           <WellbeingConsentRow />
           <AiConsentRow />
         </RowGroup>
       )}
       <VStack>
-        <SectionHeader title={translate('privacy.screen.dataTitle')} />
+        <SectionHeader title={getText('privacy.screen.dataTitle')} />
         {DESTINATIONS.map(({ name, icon }) => (
           <Card key={name}>
             <HStack gap="sm">
               <IconTile icon={icon} />
               <AppText role="heading" variant="bodyStrong" flex>
-                {translate(`privacy.screen.${name}Title`, { provider: config.aiProviderName })}
+                {getText(`privacy.screen.${name}Title`, { provider: config.aiProviderName })}
               </AppText>
             </HStack>
-            <AppText variant="secondary">{translate(`privacy.screen.${name}`)}</AppText>
+            <AppText variant="secondary">{getText(`privacy.screen.${name}`)}</AppText>
           </Card>
         ))}
-        <Banner tone="neutral" message={translate('privacy.screen.codeNamesNote')} />
+        <Banner tone="neutral" message={getText('privacy.screen.codeNamesNote')} />
       </VStack>
     </Screen>
   );

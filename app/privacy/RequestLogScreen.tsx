@@ -9,7 +9,7 @@ import { RequestLogCard } from '@/components/privacy/RequestLogCard';
 import { listContentStyle, Screen } from '@/components/Screen';
 import { useSession } from '@/context/SessionContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRequestLog } from '@/store/ai/aiSelectors';
 import { MAX_REQUEST_LOG_ENTRY_COUNT, requestLogCleared } from '@/store/ai/requestLogSlice';
 
@@ -21,11 +21,11 @@ export function RequestLogScreen(): ReactElement {
 
   if (entries.length === 0) {
     return (
-      <Screen leading="back" title={translate('privacy.requestLog.title')}>
+      <Screen leading="back" title={getText('privacy.requestLog.title')}>
         <EmptyState
           icon="receipt-outline"
-          title={translate('privacy.requestLog.emptyTitle')}
-          message={translate(
+          title={getText('privacy.requestLog.emptyTitle')}
+          message={getText(
             isDemo ? 'privacy.requestLog.demoMessage' : 'privacy.requestLog.emptyMessage',
           )}
         />
@@ -36,11 +36,11 @@ export function RequestLogScreen(): ReactElement {
   return (
     <Screen
       leading="back"
-      title={translate('privacy.requestLog.title')}
+      title={getText('privacy.requestLog.title')}
       isScrollable={false}
       actions={
         <DeleteButton
-          accessibilityLabel={translate('privacy.requestLog.clear')}
+          accessibilityLabel={getText('privacy.requestLog.clear')}
           onPress={() => setIsClearDialogOpen(true)}
         />
       }
@@ -51,7 +51,7 @@ export function RequestLogScreen(): ReactElement {
         contentContainerStyle={listContentStyle}
         ListHeaderComponent={
           <AppText variant="secondary">
-            {translate('privacy.requestLog.intro', { limit: MAX_REQUEST_LOG_ENTRY_COUNT })}
+            {getText('privacy.requestLog.intro', { limit: MAX_REQUEST_LOG_ENTRY_COUNT })}
           </AppText>
         }
         renderItem={({ item: entry }) => <RequestLogCard entry={entry} />}
@@ -59,9 +59,9 @@ export function RequestLogScreen(): ReactElement {
       <ConfirmDialog
         isOpen={isClearDialogOpen}
         isDestructive
-        title={translate('privacy.requestLog.clearTitle')}
-        message={translate('privacy.requestLog.clearMessage')}
-        confirmLabel={translate('privacy.requestLog.confirmClear')}
+        title={getText('privacy.requestLog.clearTitle')}
+        message={getText('privacy.requestLog.clearMessage')}
+        confirmLabel={getText('privacy.requestLog.confirmClear')}
         onClose={() => setIsClearDialogOpen(false)}
         onConfirm={() => dispatch(requestLogCleared())}
       />

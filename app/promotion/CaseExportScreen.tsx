@@ -9,7 +9,7 @@ import { CaseContentSwitches } from '@/components/promotion/CaseContentSwitches'
 import { CasePeriodFields } from '@/components/promotion/CasePeriodFields';
 import { CasePreview } from '@/components/promotion/CasePreview';
 import { useCaseExport } from '@/hooks/promotion/useCaseExport';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function CaseExportScreen(): ReactElement {
   const caseExport = useCaseExport();
@@ -20,11 +20,11 @@ export function CaseExportScreen(): ReactElement {
   const footer = (
     <>
       {caseExport.hasFailed && (
-        <Banner tone="danger" message={translate('promotion.export.failed')} />
+        <Banner tone="danger" message={getText('promotion.export.failed')} />
       )}
       <HStack>
         <Button
-          label={translate('promotion.export.shareText')}
+          label={getText('promotion.export.shareText')}
           variant="secondary"
           flex
           isBusy={pendingFormat === 'text'}
@@ -32,7 +32,7 @@ export function CaseExportScreen(): ReactElement {
           onPress={() => exportCase('text')}
         />
         <Button
-          label={translate('promotion.export.sharePdf')}
+          label={getText('promotion.export.sharePdf')}
           flex
           isBusy={pendingFormat === 'pdf'}
           isDisabled={isInvalid}
@@ -43,11 +43,11 @@ export function CaseExportScreen(): ReactElement {
   );
 
   return (
-    <Screen title={translate('promotion.export.title')} leading="back" footer={footer}>
+    <Screen title={getText('promotion.export.title')} leading="back" footer={footer}>
       <CasePeriodFields period={options} onChange={updateOptions} />
       <CasePreview options={options} />
       <TextField
-        label={translate('promotion.export.nameLabel')}
+        label={getText('promotion.export.nameLabel')}
         value={options.candidateName}
         error={nameError}
         autoCapitalize="words"
@@ -55,9 +55,9 @@ export function CaseExportScreen(): ReactElement {
         onChangeText={caseExport.setCandidateName}
       />
       <TextField
-        label={translate('promotion.export.statementLabel')}
-        placeholder={translate('promotion.export.statementPlaceholder')}
-        hint={translate('promotion.export.statementHint')}
+        label={getText('promotion.export.statementLabel')}
+        placeholder={getText('promotion.export.statementPlaceholder')}
+        hint={getText('promotion.export.statementHint')}
         value={options.statement}
         error={statementError}
         multiline

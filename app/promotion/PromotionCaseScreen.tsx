@@ -10,7 +10,7 @@ import { SkillEvidenceRow } from '@/components/promotion/SkillEvidenceRow';
 import { hasEvidence } from '@/domain/promotion/evidence';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 import { selectEvidence } from '@/store/promotion/evidenceSelectors';
 
@@ -21,27 +21,27 @@ export function PromotionCaseScreen(): ReactElement {
 
   if (!plan) {
     return (
-      <Screen title={translate('promotion.title')} leading="back">
-        <NoPlanState message={translate('promotion.noPlanMessage')} />
+      <Screen title={getText('promotion.title')} leading="back">
+        <NoPlanState message={getText('promotion.noPlanMessage')} />
       </Screen>
     );
   }
 
   const skillGroups = [
     {
-      title: translate('promotion.withoutEvidence'),
+      title: getText('promotion.withoutEvidence'),
       entries: skills.filter((entry) => !hasEvidence(entry)),
     },
-    { title: translate('promotion.withEvidence'), entries: skills.filter(hasEvidence) },
+    { title: getText('promotion.withEvidence'), entries: skills.filter(hasEvidence) },
   ].filter(({ entries }) => entries.length > 0);
 
   return (
     <Screen
-      title={translate('promotion.title')}
+      title={getText('promotion.title')}
       leading="back"
       footer={
         <Button
-          label={translate('promotion.exportAction')}
+          label={getText('promotion.exportAction')}
           icon="share-outline"
           onPress={() => navigation.navigate('CaseExport')}
         />
@@ -59,15 +59,15 @@ export function PromotionCaseScreen(): ReactElement {
         {untaggedWins.length > 0 && (
           <Row
             icon="pricetags-outline"
-            title={translate('promotion.untaggedWins', { count: untaggedWins.length })}
-            subtitle={translate('promotion.untaggedHint')}
+            title={getText('promotion.untaggedWins', { count: untaggedWins.length })}
+            subtitle={getText('promotion.untaggedHint')}
             onPress={() => navigation.navigate('Wins', { isUntaggedOnly: true })}
           />
         )}
         <Row
           icon="add"
-          title={translate('career.skills.add')}
-          subtitle={translate('promotion.addCriterionHint')}
+          title={getText('career.skills.add')}
+          subtitle={getText('promotion.addCriterionHint')}
           onPress={() => navigation.navigate('SkillEditor')}
         />
       </RowGroup>

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { DAILY_REMINDER_KINDS, STEP_REMINDER_KINDS } from '@/domain/reminders/reminderPreferences';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectIsWeekendIncluded, setIsWeekendIncluded } from '@/store/reminders/remindersSlice';
 
 export function ReminderSettingsScreen(): ReactElement {
@@ -16,32 +16,32 @@ export function ReminderSettingsScreen(): ReactElement {
   const isWeekendIncluded = useAppSelector(selectIsWeekendIncluded);
 
   return (
-    <Screen title={translate('reminders.title')} leading="back">
-      <AppText variant="secondary">{translate('reminders.settings.privacy')}</AppText>
+    <Screen title={getText('reminders.title')} leading="back">
+      <AppText variant="secondary">{getText('reminders.settings.privacy')}</AppText>
       <NotificationStatusBanner />
       <RowGroup
-        title={translate('reminders.settings.stepsTitle')}
-        footnote={translate('reminders.settings.stepsFootnote')}
+        title={getText('reminders.settings.stepsTitle')}
+        footnote={getText('reminders.settings.stepsFootnote')}
       >
         {STEP_REMINDER_KINDS.map((kind) => (
           <ReminderRow key={kind} kind={kind} />
         ))}
       </RowGroup>
       <RowGroup
-        title={translate('reminders.settings.dailyTitle')}
-        footnote={translate('reminders.settings.dailyFootnote')}
+        title={getText('reminders.settings.dailyTitle')}
+        footnote={getText('reminders.settings.dailyFootnote')}
       >
         {DAILY_REMINDER_KINDS.map((kind) => (
           <ReminderRow key={kind} kind={kind} />
         ))}
         <SwitchRow
           icon="calendar-outline"
-          title={translate('reminders.settings.weekends')}
+          title={getText('reminders.settings.weekends')}
           isOn={isWeekendIncluded}
           onChange={(isOn) => dispatch(setIsWeekendIncluded(isOn))}
         />
       </RowGroup>
-      <RowGroup title={translate('reminders.settings.planTitle')}>
+      <RowGroup title={getText('reminders.settings.planTitle')}>
         <ReminderRow kind="review" />
       </RowGroup>
     </Screen>

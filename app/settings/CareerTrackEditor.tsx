@@ -9,7 +9,7 @@ import { LevelFields } from '@/components/settings/LevelFields';
 import { ProfessionFields } from '@/components/settings/ProfessionFields';
 import { useProfileEditor } from '@/hooks/settings/useProfileEditor';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 type EditorStep = 'profession' | 'levels';
 
@@ -29,13 +29,13 @@ export function CareerTrackEditor({ initialStep }: { initialStep: EditorStep }):
     <Screen
       key={step}
       leading="back"
-      title={translate(`settings.profile.${step}`)}
+      title={getText(`settings.profile.${step}`)}
       onLeadingPress={step === initialStep ? undefined : () => setStep(initialStep)}
       footer={
         <>
-          {hasErrors && <FieldError message={translate('settings.profile.incomplete')} />}
+          {hasErrors && <FieldError message={getText('settings.profile.incomplete')} />}
           <Button
-            label={translate(needsLevelsStep ? 'common.continue' : 'common.save')}
+            label={getText(needsLevelsStep ? 'common.continue' : 'common.save')}
             onPress={needsLevelsStep ? openLevelsStep : submitForm}
           />
         </>

@@ -6,7 +6,7 @@ import { DiscardDialog } from '@/components/DiscardDialog';
 import { CountryField } from '@/components/onboarding/CountryField';
 import { Screen } from '@/components/Screen';
 import { useProfileEditor } from '@/hooks/settings/useProfileEditor';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function CountryEditor(): ReactElement {
   const { form, discardDialogProps, submitForm } = useProfileEditor();
@@ -14,10 +14,10 @@ export function CountryEditor(): ReactElement {
   return (
     <Screen
       leading="back"
-      title={translate('settings.profile.country')}
-      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+      title={getText('settings.profile.country')}
+      footer={<Button label={getText('common.save')} onPress={submitForm} />}
     >
-      <AppText variant="secondary">{translate('onboarding.country.description')}</AppText>
+      <AppText variant="secondary">{getText('onboarding.country.description')}</AppText>
       <CountryField form={form} />
       <DiscardDialog {...discardDialogProps} />
     </Screen>

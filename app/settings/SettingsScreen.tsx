@@ -12,20 +12,20 @@ import { ProfileSummaryCard } from '@/components/settings/ProfileSummaryCard';
 import { SubscriptionRow } from '@/components/settings/SubscriptionRow';
 import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { useSession } from '@/context/SessionContext';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SettingsScreen(): ReactElement {
   const { isDemo } = useSession();
 
   return (
-    <Screen leading="back" title={translate('settings.title')}>
+    <Screen leading="back" title={getText('settings.title')}>
       {isDemo ? <DemoExitCard /> : <ProfileSummaryCard />}
       <ProfileGroup />
       <PlanningGroup />
       <DeferredContent>
         <ConfidentialityGroup />
         {!isDemo && (
-          <RowGroup title={translate('settings.service.title')}>
+          <RowGroup title={getText('settings.service.title')}>
             <SubscriptionRow />
             <SyncStatusRow />
           </RowGroup>

@@ -16,11 +16,11 @@ import { useProfileEditor } from '@/hooks/settings/useProfileEditor';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 const { minValue, maxValue } = profileSchema.shape.dailyCapacityMin;
-const rangeMessage = translate('settings.planning.capacityError', {
+const rangeMessage = getText('settings.planning.capacityError', {
   minimum: formatDuration(Number(minValue)),
   maximum: formatDuration(Number(maxValue)),
 });
@@ -42,24 +42,24 @@ export function WorkingDayEditor(): ReactElement {
   return (
     <Screen
       leading="back"
-      title={translate('settings.planning.workingDay')}
+      title={getText('settings.planning.workingDay')}
       footer={
-        <Button label={translate('common.save')} onPress={capacityForm.handleSubmit(submitForm)} />
+        <Button label={getText('common.save')} onPress={capacityForm.handleSubmit(submitForm)} />
       }
     >
       <VStack>
-        <SectionHeader title={translate('settings.planning.focusHours')} />
-        <AppText variant="secondary">{translate('onboarding.focusHours.description')}</AppText>
+        <SectionHeader title={getText('settings.planning.focusHours')} />
+        <AppText variant="secondary">{getText('onboarding.focusHours.description')}</AppText>
         <FocusHoursField form={form} />
       </VStack>
       <VStack>
-        <SectionHeader title={translate('settings.planning.capacity')} />
-        <AppText variant="secondary">{translate('settings.planning.capacityDescription')}</AppText>
+        <SectionHeader title={getText('settings.planning.capacity')} />
+        <AppText variant="secondary">{getText('settings.planning.capacityDescription')}</AppText>
         <FormTextField
           control={capacityForm.control}
           name="dailyCapacityMin"
-          label={translate('settings.planning.capacityLabel')}
-          hint={translate('settings.planning.capacityHint')}
+          label={getText('settings.planning.capacityLabel')}
+          hint={getText('settings.planning.capacityHint')}
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           selectTextOnFocus

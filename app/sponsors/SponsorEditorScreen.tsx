@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { RelationshipFields } from '@/components/sponsors/RelationshipFields';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useSponsorEditor } from '@/hooks/sponsors/useSponsorEditor';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SponsorEditorScreen(): ReactElement {
   const params = useRouteParams<'SponsorEditor'>();
@@ -21,33 +21,33 @@ export function SponsorEditorScreen(): ReactElement {
   return (
     <Screen
       leading="close"
-      title={translate(sponsor ? 'sponsors.editor.editTitle' : 'sponsors.editor.newTitle')}
+      title={getText(sponsor ? 'sponsors.editor.editTitle' : 'sponsors.editor.newTitle')}
       subtitle={
-        sponsor ? translate('privacy.names.sentAs', { codeName: sponsor.codeName }) : undefined
+        sponsor ? getText('privacy.names.sentAs', { codeName: sponsor.codeName }) : undefined
       }
       actions={
         sponsor && (
           <RemoveNameButton
-            label={translate('sponsors.editor.remove')}
+            label={getText('sponsors.editor.remove')}
             name={sponsor.name}
             onRemove={() => removeSponsor(sponsor.id)}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitForm} />}
+      footer={<Button label={getText('common.save')} onPress={submitForm} />}
     >
       <FormTextField
         control={form.control}
         name="name"
-        label={translate('sponsors.editor.name')}
-        hint={translate('sponsors.editor.nameHint')}
+        label={getText('sponsors.editor.name')}
+        hint={getText('sponsors.editor.nameHint')}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={sponsor === null}
       />
       <FormProvider {...form}>
         <RelationshipFields />
-        <OtherNamesFields aliasesHint={translate('sponsors.editor.aliasesHint')} />
+        <OtherNamesFields aliasesHint={getText('sponsors.editor.aliasesHint')} />
       </FormProvider>
       <DiscardDialog {...discardDialogProps} />
     </Screen>

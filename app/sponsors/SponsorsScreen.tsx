@@ -13,7 +13,7 @@ import { isSponsorOverdue, sortSponsorsByDueDay } from '@/domain/sponsors/contac
 import { SUPPORTING_STANCES } from '@/domain/sponsors/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecords } from '@/store/records/recordSelectors';
 
 export function SponsorsScreen(): ReactElement {
@@ -25,12 +25,12 @@ export function SponsorsScreen(): ReactElement {
 
   if (sponsors.length === 0) {
     return (
-      <Screen leading="back" title={translate('sponsors.title')}>
+      <Screen leading="back" title={getText('sponsors.title')}>
         <EmptyState
           icon="people-outline"
-          title={translate('sponsors.emptyTitle')}
-          message={translate('sponsors.emptyMessage')}
-          actionLabel={translate('sponsors.add')}
+          title={getText('sponsors.emptyTitle')}
+          message={getText('sponsors.emptyMessage')}
+          actionLabel={getText('sponsors.add')}
           onAction={() => navigation.navigate('SponsorEditor')}
         />
       </Screen>
@@ -43,19 +43,19 @@ export function SponsorsScreen(): ReactElement {
   const overdueSponsors = sponsors.filter((sponsor) => isSponsorOverdue(sponsor, today));
   const otherSponsors = sponsors.filter((sponsor) => !isSponsorOverdue(sponsor, today));
   const sections = [
-    { key: 'overdue', title: translate('sponsors.sections.overdue'), data: overdueSponsors },
-    { key: 'inTouch', title: translate('sponsors.sections.inTouch'), data: otherSponsors },
+    { key: 'overdue', title: getText('sponsors.sections.overdue'), data: overdueSponsors },
+    { key: 'inTouch', title: getText('sponsors.sections.inTouch'), data: otherSponsors },
   ].filter(({ data }) => data.length > 0);
 
   return (
     <Screen
       leading="back"
-      title={translate('sponsors.title')}
+      title={getText('sponsors.title')}
       isScrollable={false}
       footer={
         <Button
           icon="add"
-          label={translate('sponsors.add')}
+          label={getText('sponsors.add')}
           onPress={() => navigation.navigate('SponsorEditor')}
         />
       }
@@ -68,14 +68,14 @@ export function SponsorsScreen(): ReactElement {
         ListHeaderComponent={
           <HStack gap="sm" align="stretch">
             <StatTile
-              label={translate('sponsors.summary.supporters')}
-              value={translate('sponsors.summary.supporterCount', {
+              label={getText('sponsors.summary.supporters')}
+              value={getText('sponsors.summary.supporterCount', {
                 supporterCount,
                 totalCount: sponsors.length,
               })}
             />
             <StatTile
-              label={translate('sponsors.summary.overdue')}
+              label={getText('sponsors.summary.overdue')}
               value={String(overdueSponsors.length)}
               color={overdueSponsors.length > 0 ? 'warning' : undefined}
             />

@@ -8,7 +8,7 @@ import { useToday } from '@/context/ClockContext';
 import { getMonth } from '@/domain/time/days';
 import { type ConcernItem, concernItemSchema } from '@/domain/tools/schemas';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectSheetMonths } from '@/store/tools/concernSelectors';
 
 export function ConcernSheetScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function ConcernSheetScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate('tools.concerns.title')}
+      title={getText('tools.concerns.title')}
       leading="back"
       header={<MonthSwitcher months={months} month={month} onChange={setMonth} />}
     >

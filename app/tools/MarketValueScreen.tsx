@@ -15,7 +15,7 @@ import {
   type SalaryCountry,
 } from '@/content/salaryMarkets';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 export function MarketValueScreen(): ReactElement {
@@ -26,12 +26,12 @@ export function MarketValueScreen(): ReactElement {
   const levelSalaries = country ? listLevelSalaries(ladderId, country) : [];
 
   return (
-    <Screen title={translate('tools.market.title')} leading="back">
+    <Screen title={getText('tools.market.title')} leading="back">
       <SegmentedControl<SalaryCountry>
-        accessibilityLabel={translate('tools.market.countryLabel')}
+        accessibilityLabel={getText('tools.market.countryLabel')}
         options={SALARY_COUNTRIES.map((value) => ({
           value,
-          label: translate(`tools.market.countries.${value}`),
+          label: getText(`tools.market.countries.${value}`),
         }))}
         value={country}
         onChange={setCountry}
@@ -45,24 +45,24 @@ export function MarketValueScreen(): ReactElement {
           />
           <SalaryChart
             levelSalaries={levelSalaries}
-            description={translate(`tools.market.firms.${ladderId}.${country}`)}
+            description={getText(`tools.market.firms.${ladderId}.${country}`)}
             currentLevel={currentLevel}
             targetLevel={targetLevel}
           />
           <Banner
             tone="neutral"
-            title={translate('tools.market.disclaimerTitle')}
-            message={translate('tools.market.disclaimer')}
+            title={getText('tools.market.disclaimerTitle')}
+            message={getText('tools.market.disclaimer')}
           />
         </>
       ) : (
         <EmptyState
           icon="globe-outline"
           tone="neutral"
-          title={translate('tools.market.unavailableTitle', {
+          title={getText('tools.market.unavailableTitle', {
             country: getCountryName(profile.country),
           })}
-          message={translate('tools.market.unavailableMessage')}
+          message={getText('tools.market.unavailableMessage')}
         />
       )}
     </Screen>

@@ -10,7 +10,7 @@ import { NoteList } from '@/components/tools/NoteList';
 import { type NoteFilter, searchNoteCards } from '@/domain/tools/notes';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectNoteCards } from '@/store/tools/noteSelectors';
 
 const NOTE_FILTERS: readonly NoteFilter[] = ['all', 'win', 'diary', 'step'];
@@ -31,8 +31,8 @@ export function NotesScreen(): ReactElement {
   const header = (
     <VStack gap="xs">
       <TextField
-        label={translate('tools.notes.search')}
-        placeholder={translate('tools.notes.search')}
+        label={getText('tools.notes.search')}
+        placeholder={getText('tools.notes.search')}
         isLabelHidden
         icon="search"
         value={query}
@@ -45,17 +45,17 @@ export function NotesScreen(): ReactElement {
             <IconButton
               icon="close-circle"
               color="textMuted"
-              accessibilityLabel={translate('tools.notes.clearSearch')}
+              accessibilityLabel={getText('tools.notes.clearSearch')}
               onPress={() => setQuery('')}
             />
           )
         }
       />
       <SegmentedControl
-        accessibilityLabel={translate('tools.notes.filterLabel')}
+        accessibilityLabel={getText('tools.notes.filterLabel')}
         options={NOTE_FILTERS.map((value) => ({
           value,
-          label: translate(`tools.notes.filters.${value}`),
+          label: getText(`tools.notes.filters.${value}`),
         }))}
         value={filter}
         onChange={setFilter}
@@ -66,27 +66,27 @@ export function NotesScreen(): ReactElement {
     allCards.length === 0 ? (
       <EmptyState
         icon="albums-outline"
-        title={translate('tools.notes.emptyTitle')}
-        message={translate('tools.notes.emptyMessage')}
-        actionLabel={translate('tools.wins.add')}
+        title={getText('tools.notes.emptyTitle')}
+        message={getText('tools.notes.emptyMessage')}
+        actionLabel={getText('tools.wins.add')}
         onAction={() => navigation.navigate('WinEditor')}
       />
     ) : (
       <EmptyState
         icon="search"
         tone="neutral"
-        title={translate('tools.notes.noMatchTitle')}
-        message={translate('tools.notes.noMatchMessage')}
-        actionLabel={translate('tools.notes.showAll')}
+        title={getText('tools.notes.noMatchTitle')}
+        message={getText('tools.notes.noMatchMessage')}
+        actionLabel={getText('tools.notes.showAll')}
         onAction={clearFilters}
       />
     );
 
   return (
     <Screen
-      title={translate('tools.notes.title')}
+      title={getText('tools.notes.title')}
       subtitle={
-        allCards.length > 0 ? translate('tools.notes.count', { count: cards.length }) : undefined
+        allCards.length > 0 ? getText('tools.notes.count', { count: cards.length }) : undefined
       }
       leading="back"
       header={allCards.length > 0 && header}

@@ -9,7 +9,7 @@ import { ConcernSummaryCard } from '@/components/tools/ConcernSummaryCard';
 import { MarketValueRow } from '@/components/tools/MarketValueRow';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecords } from '@/store/records/recordSelectors';
 
 export function ToolsScreen(): ReactElement {
@@ -18,23 +18,23 @@ export function ToolsScreen(): ReactElement {
   const reviewCount = useAppSelector((state) => selectRecords(state, 'planReviews').length);
 
   return (
-    <Screen title={translate('tools.title')}>
+    <Screen title={getText('tools.title')}>
       <ConcernSummaryCard />
-      <RowGroup title={translate('tools.numbersSection')}>
+      <RowGroup title={getText('tools.numbersSection')}>
         <MarketValueRow />
         <HoursPaceRow />
         <Row
           icon="pulse-outline"
-          title={translate('tools.burnoutHistory.title')}
-          subtitle={translate('tools.burnoutHistory.description')}
+          title={getText('tools.burnoutHistory.title')}
+          subtitle={getText('tools.burnoutHistory.description')}
           onPress={() => navigation.navigate('BurnoutHistory')}
         />
       </RowGroup>
-      <RowGroup title={translate('tools.recordSection')}>
+      <RowGroup title={getText('tools.recordSection')}>
         <Row
           icon="trophy-outline"
-          title={translate('tools.wins.title')}
-          subtitle={translate(winCount > 0 ? 'tools.wins.count' : 'tools.wins.none', {
+          title={getText('tools.wins.title')}
+          subtitle={getText(winCount > 0 ? 'tools.wins.count' : 'tools.wins.none', {
             count: winCount,
           })}
           onPress={() => navigation.navigate('Wins')}
@@ -42,16 +42,16 @@ export function ToolsScreen(): ReactElement {
         <PromotionCaseRow />
         <Row
           icon="time-outline"
-          title={translate('tools.reviews.title')}
-          subtitle={translate(reviewCount > 0 ? 'tools.reviews.count' : 'tools.reviews.none', {
+          title={getText('tools.reviews.title')}
+          subtitle={getText(reviewCount > 0 ? 'tools.reviews.count' : 'tools.reviews.none', {
             count: reviewCount,
           })}
           onPress={() => navigation.navigate('PastReviews')}
         />
         <Row
           icon="albums-outline"
-          title={translate('tools.notes.title')}
-          subtitle={translate('tools.notes.description')}
+          title={getText('tools.notes.title')}
+          subtitle={getText('tools.notes.description')}
           onPress={() => navigation.navigate('Notes')}
         />
       </RowGroup>

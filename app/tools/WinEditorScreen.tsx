@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SkillTagField } from '@/components/tools/SkillTagField';
 import { useToday } from '@/context/ClockContext';
 import { useWinEditor } from '@/hooks/tools/useWinEditor';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function WinEditorScreen(): ReactElement {
   const today = useToday();
@@ -18,23 +18,23 @@ export function WinEditorScreen(): ReactElement {
 
   return (
     <Screen
-      title={translate(isNew ? 'tools.winEditor.newTitle' : 'tools.winEditor.editTitle')}
+      title={getText(isNew ? 'tools.winEditor.newTitle' : 'tools.winEditor.editTitle')}
       leading="close"
       actions={
         !isNew && (
           <DeleteButton
-            accessibilityLabel={translate('tools.winEditor.delete')}
+            accessibilityLabel={getText('tools.winEditor.delete')}
             onPress={deleteWin}
           />
         )
       }
-      footer={<Button label={translate('common.save')} onPress={submitWin} />}
+      footer={<Button label={getText('common.save')} onPress={submitWin} />}
     >
       <FormTextField
         control={control}
         name="text"
-        label={translate('tools.winEditor.textLabel')}
-        placeholder={translate('tools.winEditor.textPlaceholder')}
+        label={getText('tools.winEditor.textLabel')}
+        placeholder={getText('tools.winEditor.textPlaceholder')}
         autoFocus={isNew}
         multiline
       />
@@ -52,21 +52,21 @@ export function WinEditorScreen(): ReactElement {
       <FormTextField
         control={control}
         name="result"
-        label={translate('tools.winEditor.resultLabel')}
-        placeholder={translate('tools.winEditor.resultPlaceholder')}
+        label={getText('tools.winEditor.resultLabel')}
+        placeholder={getText('tools.winEditor.resultPlaceholder')}
       />
       <FormTextField
         control={control}
         name="witness"
-        label={translate('tools.winEditor.witnessLabel')}
-        placeholder={translate('tools.winEditor.witnessPlaceholder')}
+        label={getText('tools.winEditor.witnessLabel')}
+        placeholder={getText('tools.winEditor.witnessPlaceholder')}
       />
       <Controller
         control={control}
         name="date"
         render={({ field }) => (
           <DateField
-            label={translate('tools.winEditor.dateLabel')}
+            label={getText('tools.winEditor.dateLabel')}
             value={field.value}
             maxDay={today}
             onChange={field.onChange}

@@ -8,7 +8,7 @@ import { buildNoteCards } from '@/domain/tools/notes';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectEvidence } from '@/store/promotion/evidenceSelectors';
 import { selectRecords } from '@/store/records/recordSelectors';
 
@@ -29,29 +29,29 @@ export function WinsScreen(): ReactElement {
   const emptyState = isUntaggedOnly ? (
     <EmptyState
       icon="checkmark-done"
-      title={translate('tools.wins.allTaggedTitle')}
-      message={translate('tools.wins.allTaggedMessage')}
-      actionLabel={translate('common.done')}
+      title={getText('tools.wins.allTaggedTitle')}
+      message={getText('tools.wins.allTaggedMessage')}
+      actionLabel={getText('common.done')}
       onAction={() => navigation.goBack()}
     />
   ) : (
     <EmptyState
       icon="trophy-outline"
-      title={translate('tools.wins.emptyTitle')}
-      message={translate('tools.wins.emptyMessage')}
-      actionLabel={translate('tools.wins.add')}
+      title={getText('tools.wins.emptyTitle')}
+      message={getText('tools.wins.emptyMessage')}
+      actionLabel={getText('tools.wins.add')}
       onAction={openEditor}
     />
   );
 
   return (
     <Screen
-      title={translate('tools.wins.title')}
-      subtitle={isUntaggedOnly ? translate('tools.wins.untagged') : skillEvidence?.skillGap.skill}
+      title={getText('tools.wins.title')}
+      subtitle={isUntaggedOnly ? getText('tools.wins.untagged') : skillEvidence?.skillGap.skill}
       leading="back"
       footer={
         wins.length > 0 && (
-          <Button icon="add" label={translate('tools.wins.add')} onPress={openEditor} />
+          <Button icon="add" label={getText('tools.wins.add')} onPress={openEditor} />
         )
       }
       isScrollable={false}

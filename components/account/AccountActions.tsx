@@ -7,7 +7,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useOpenUrl } from '@/hooks/account/useOpenUrl';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { ExportRow } from './ExportRow';
 import { SignOutRow } from './SignOutRow';
@@ -25,33 +25,33 @@ export function AccountActions(): ReactElement {
 
   return (
     <>
-      <RowGroup title={translate('account.help.title')}>
+      <RowGroup title={getText('account.help.title')}>
         <Row
           icon="call-outline"
-          title={translate('account.help.support')}
-          subtitle={translate('account.help.supportSubtitle')}
+          title={getText('account.help.support')}
+          subtitle={getText('account.help.supportSubtitle')}
           onPress={() => navigation.navigate('Support')}
         />
         <Row
           {...externalLinkProps}
           icon="document-text-outline"
-          title={translate('account.help.terms')}
+          title={getText('account.help.terms')}
           onPress={() => openUrl(config.termsUrl)}
         />
         <Row
           {...externalLinkProps}
           icon="document-lock-outline"
-          title={translate('account.help.privacyPolicy')}
+          title={getText('account.help.privacyPolicy')}
           onPress={() => openUrl(config.privacyUrl)}
         />
       </RowGroup>
-      <RowGroup title={translate('account.title')}>
+      <RowGroup title={getText('account.title')}>
         <ExportRow />
         {!isDemo && <SignOutRow />}
         {!isDemo && (
           <Row
             icon="trash-outline"
-            title={translate('account.deletion.title')}
+            title={getText('account.deletion.title')}
             isDanger
             onPress={() => navigation.navigate('DeleteAccount')}
           />

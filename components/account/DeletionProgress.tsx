@@ -7,7 +7,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { useSession } from '@/context/SessionContext';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function DeletionProgress(): ReactElement {
   const { hasFailed, retryDeletion } = useAccountDeletion();
@@ -19,18 +19,18 @@ export function DeletionProgress(): ReactElement {
         <EmptyState
           icon="cloud-offline-outline"
           tone="warning"
-          title={translate('account.deletion.failedTitle')}
-          message={translate('account.deletion.failedMessage')}
-          actionLabel={translate('common.retry')}
+          title={getText('account.deletion.failedTitle')}
+          message={getText('account.deletion.failedMessage')}
+          actionLabel={getText('common.retry')}
           onAction={retryDeletion}
         >
-          <Button variant="neutral" label={translate('account.signOut.title')} onPress={signOut} />
+          <Button variant="neutral" label={getText('account.signOut.title')} onPress={signOut} />
           <AppText variant="caption" align="center">
-            {translate('account.deletion.signOutNote')}
+            {getText('account.deletion.signOutNote')}
           </AppText>
         </EmptyState>
       ) : (
-        <LoadingState message={translate('account.deletion.inProgress')} />
+        <LoadingState message={getText('account.deletion.inProgress')} />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Row } from '@/components/Row';
 import { useToast } from '@/context/ToastContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { exportAccountData } from '@/store/account/accountThunks';
 
 export function ExportRow(): ReactElement {
@@ -16,7 +16,7 @@ export function ExportRow(): ReactElement {
     // Serialising years of records blocks the JavaScript thread, so the row renders first.
     requestAnimationFrame(() => {
       dispatch(exportAccountData())
-        .catch(() => showToast({ message: translate('account.export.failed') }))
+        .catch(() => showToast({ message: getText('account.export.failed') }))
         .finally(() => setIsExporting(false));
     });
   }
@@ -24,8 +24,8 @@ export function ExportRow(): ReactElement {
   return (
     <Row
       icon="download-outline"
-      title={translate('account.export.title')}
-      subtitle={translate(isExporting ? 'account.export.inProgress' : 'account.export.subtitle')}
+      title={getText('account.export.title')}
+      subtitle={getText(isExporting ? 'account.export.inProgress' : 'account.export.subtitle')}
       isDisabled={isExporting}
       hasChevron={false}
       onPress={startExport}

@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectUnsyncedCount } from '@/store/sync/syncSelectors';
 import { syncRecords } from '@/store/sync/syncThunks';
 
@@ -24,23 +24,23 @@ export function SignOutRow(): ReactElement {
   }
 
   function confirmSignOut(): void {
-    signOut().catch(() => showToast({ message: translate('account.signOut.failed') }));
+    signOut().catch(() => showToast({ message: getText('account.signOut.failed') }));
   }
 
   return (
     <>
       <Row
         icon="log-out-outline"
-        title={translate('account.signOut.title')}
+        title={getText('account.signOut.title')}
         hasChevron={false}
         onPress={openDialog}
       />
       <ConfirmDialog
         isOpen={isDialogOpen}
         isDestructive={syncState === 'unsynced'}
-        title={translate(`account.signOut.${syncState}.title`)}
-        message={translate(`account.signOut.${syncState}.message`, { count: unsyncedCount })}
-        confirmLabel={translate(`account.signOut.${syncState}.confirm`)}
+        title={getText(`account.signOut.${syncState}.title`)}
+        message={getText(`account.signOut.${syncState}.message`, { count: unsyncedCount })}
+        confirmLabel={getText(`account.signOut.${syncState}.confirm`)}
         onClose={() => setIsDialogOpen(false)}
         onConfirm={confirmSignOut}
       />

@@ -3,15 +3,14 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { IconText } from '@/components/IconText';
+import { QuickAddClientField } from '@/components/privacy/QuickAddClientField';
 import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useQuickAddClient } from '@/hooks/privacy/useQuickAddClient';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { setAiConsent } from '@/store/profile/profileThunks';
 import { selectRecords } from '@/store/records/recordSelectors';
 
@@ -34,8 +33,8 @@ export function AiConsentSheet({
   const { config } = useServices();
   const { isDemo } = useSession();
   const clientCount = useAppSelector((state) => selectRecords(state, 'clients').length);
-  const { name, errorMessage, changeName, submitName } = useQuickAddClient();
-  const hasTypedName = name.trim() !== '';
+  const quickAdd = useQuickAddClient();
+  const { name, hasTypedName, submitName } = quickAdd;
 
   function saveDecision(isGranted: boolean): void {
     // A name that is typed but not yet added must be protected before the first request.
@@ -46,13 +45,13 @@ export function AiConsentSheet({
   }
 
   const footer = isDemo ? (
-    <Banner tone="neutral" message={translate('ai.consent.demo')} />
+    <Banner tone="neutral" message={getText('ai.consent.demo')} />
   ) : (
     <>
-      <Button label={translate('ai.consent.grant')} onPress={() => saveDecision(true)} />
+      <Button label={getText('ai.consent.grant')} onPress={() => saveDecision(true)} />
       <Button
         variant="neutral"
-        label={translate('ai.consent.decline')}
+        label={getText('ai.consent.decline')}
         onPress={() => saveDecision(false)}
       />
     </>
@@ -61,40 +60,26 @@ export function AiConsentSheet({
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('ai.consent.title')}
-      description={translate('ai.consent.description', { provider: config.aiProviderName })}
+      title={getText('ai.consent.title')}
+      description={getText('ai.consent.description', { provider: config.aiProviderName })}
       onClose={onClose}
       onClosed={onClosed}
       footer={footer}
     >
-      <IconText icon="paper-plane-outline" text={translate('ai.consent.sent')} />
-      <IconText icon="shield-checkmark-outline" text={translate('ai.consent.kept')} />
-      <TextField
-        label={translate('ai.consent.clientLabel')}
-        placeholder={translate('ai.consent.clientPlaceholder')}
+      <IconText icon="paper-plane-outline" text={getText('ai.consent.sent')} />
+      <IconText icon="shield-checkmark-outline" text={getText('ai.consent.kept')} />
+      <QuickAddClientField
+        quickAdd={quickAdd}
+        label={getText('ai.consent.clientLabel')}
+        placeholder={getText('ai.consent.clientPlaceholder')}
         hint={
           clientCount > 0
-            ? translate('ai.consent.clientCount', { count: clientCount })
-            : translate('ai.consent.noClients')
+            ? getText('ai.consent.clientCount', { count: clientCount })
+            : getText('ai.consent.noClients')
         }
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        value={name}
-        error={errorMessage}
-        onChangeText={changeName}
-        onSubmitEditing={() => hasTypedName && submitName(name)}
-        trailing={
-          <IconButton
-            icon="add-circle"
-            color="accent"
-            accessibilityLabel={translate('ai.consent.addClient')}
-            isDisabled={!hasTypedName}
-            onPress={() => submitName(name)}
-          />
-        }
+        addButtonLabel={getText('ai.consent.addClient')}
       />
-      <AppText variant="caption">{translate('ai.consent.footnote')}</AppText>
+      <AppText variant="caption">{getText('ai.consent.footnote')}</AppText>
     </Sheet>
   );
 }

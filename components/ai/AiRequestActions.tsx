@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { HStack } from '@/components/HStack';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { AiRequestKey } from '@/store/ai/aiRequest';
 import { removeAiRequest, retryAiRequests } from '@/store/ai/aiSlice';
 
@@ -29,15 +29,15 @@ export function AiRequestActions({
   const [isConsentOpen, setIsConsentOpen] = useState(false);
 
   const actions: Record<AiRequestActionName, { label: string; onPress: () => void }> = {
-    consent: { label: translate('ai.actions.choose'), onPress: () => setIsConsentOpen(true) },
-    renew: { label: translate('ai.actions.renew'), onPress: () => navigation.navigate('Paywall') },
-    retry: { label: translate('common.retry'), onPress: () => dispatch(retryAiRequests()) },
+    consent: { label: getText('ai.actions.choose'), onPress: () => setIsConsentOpen(true) },
+    renew: { label: getText('ai.actions.renew'), onPress: () => navigation.navigate('Paywall') },
+    retry: { label: getText('common.retry'), onPress: () => dispatch(retryAiRequests()) },
     edit: {
-      label: translate(kind === 'coachStep' ? 'ai.actions.writeStep' : 'common.edit'),
+      label: getText(kind === 'coachStep' ? 'ai.actions.writeStep' : 'common.edit'),
       onPress: onEdit,
     },
     discard: {
-      label: translate('ai.actions.discard'),
+      label: getText('ai.actions.discard'),
       onPress: onDiscard ?? (() => dispatch(removeAiRequest({ kind, recordId }))),
     },
   };

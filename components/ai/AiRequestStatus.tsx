@@ -20,7 +20,7 @@ import {
 } from '@/domain/limits';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { type AiRequestStatusName, selectAiRequestStatus } from '@/store/ai/aiSelectors';
 import { colors } from '@/theme/colors';
 
@@ -53,7 +53,7 @@ export function AiRequestStatus(props: AiRequestProps): ReactElement | null {
         <HStack gap="sm" aria-live="polite">
           <ActivityIndicator color={colors.accent} />
           <AppText variant="secondary" flex>
-            {translate(`ai.progress.${kind}`)}
+            {getText(`ai.progress.${kind}`)}
           </AppText>
         </HStack>
       </Card>
@@ -62,7 +62,7 @@ export function AiRequestStatus(props: AiRequestProps): ReactElement | null {
 
   const { icon, actionNames } = PRESENTATION_BY_STATUS[status];
   const hasActions = actionNames.length > 0;
-  const message = translate(`ai.status.${status}.message`, {
+  const message = getText(`ai.status.${status}.message`, {
     dailyLimit: MAX_DAILY_AI_CALL_COUNT,
     lengthLimit: formatNumber(
       kind === 'analyseDiary' ? MAX_TRANSCRIPT_LENGTH : MAX_CHAT_MESSAGE_LENGTH,
@@ -74,7 +74,7 @@ export function AiRequestStatus(props: AiRequestProps): ReactElement | null {
       <HStack gap="sm" align="flex-start" aria-live="polite">
         <IconTile icon={icon} color={hasActions ? 'warning' : 'textSecondary'} />
         <VStack gap="none" flex>
-          <AppText variant="bodyStrong">{translate(`ai.status.${status}.title`)}</AppText>
+          <AppText variant="bodyStrong">{getText(`ai.status.${status}.title`)}</AppText>
           <AppText variant="secondary">{message}</AppText>
         </VStack>
       </HStack>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FormTextField } from '@/components/FormTextField';
 import type { AuthForm } from '@/hooks/auth/useAuthForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface EmailFieldProps {
   authForm: AuthForm;
@@ -17,8 +17,8 @@ export function EmailField({ authForm, isLastField = false }: EmailFieldProps): 
     <FormTextField
       control={form.control}
       name="email"
-      label={translate('auth.email')}
-      placeholder={translate('auth.emailPlaceholder')}
+      label={getText('auth.email')}
+      placeholder={getText('auth.emailPlaceholder')}
       keyboardType="email-address"
       autoCapitalize="none"
       autoCorrect={false}

@@ -6,7 +6,7 @@ import { TextLink } from '@/components/TextLink';
 import { VStack } from '@/components/VStack';
 import { useServices } from '@/context/ServicesContext';
 import { useOpenUrl } from '@/hooks/account/useOpenUrl';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function LegalNotice(): ReactElement {
   const { termsUrl, privacyUrl } = useServices().config;
@@ -14,18 +14,18 @@ export function LegalNotice(): ReactElement {
 
   return (
     <VStack gap="none">
-      <AppText variant="caption">{translate('auth.signUp.legal')}</AppText>
+      <AppText variant="caption">{getText('auth.signUp.legal')}</AppText>
       <HStack gap="md" wrap>
         <TextLink
           role="link"
           color="textPrimary"
-          label={translate('account.help.terms')}
+          label={getText('account.help.terms')}
           onPress={() => openUrl(termsUrl)}
         />
         <TextLink
           role="link"
           color="textPrimary"
-          label={translate('account.help.privacyPolicy')}
+          label={getText('account.help.privacyPolicy')}
           onPress={() => openUrl(privacyUrl)}
         />
       </HStack>

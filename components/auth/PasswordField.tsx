@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
 import { MIN_PASSWORD_LENGTH } from '@/domain/auth/schemas';
 import type { AuthForm } from '@/hooks/auth/useAuthForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface PasswordFieldProps {
   authForm: AuthForm;
@@ -21,9 +21,9 @@ export function PasswordField({
     <FormTextField
       control={authForm.form.control}
       name="password"
-      label={translate('auth.password')}
+      label={getText('auth.password')}
       hint={
-        isNewPassword ? translate('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH }) : undefined
+        isNewPassword ? getText('auth.passwordHint', { limit: MIN_PASSWORD_LENGTH }) : undefined
       }
       secureTextEntry={!isVisible}
       autoCapitalize="none"
@@ -35,7 +35,7 @@ export function PasswordField({
         <IconButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
           color="textSecondary"
-          accessibilityLabel={translate(isVisible ? 'auth.hidePassword' : 'auth.showPassword')}
+          accessibilityLabel={getText(isVisible ? 'auth.hidePassword' : 'auth.showPassword')}
           onPress={() => setIsVisible(!isVisible)}
         />
       }

@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useSession } from '@/context/SessionContext';
 import { useToast } from '@/context/ToastContext';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Offers to erase the data that a forced sign-out left on this phone. */
 export function RetainedDataNotice(): ReactElement | null {
@@ -14,8 +14,8 @@ export function RetainedDataNotice(): ReactElement | null {
 
   function removeData(): void {
     removeRetainedData().then(
-      () => showToast({ message: translate('auth.retainedData.removed') }),
-      () => showToast({ message: translate('auth.retainedData.removalFailed') }),
+      () => showToast({ message: getText('auth.retainedData.removed') }),
+      () => showToast({ message: getText('auth.retainedData.removalFailed') }),
     );
   }
 
@@ -25,16 +25,16 @@ export function RetainedDataNotice(): ReactElement | null {
   return (
     <>
       <Banner
-        title={translate('auth.retainedData.title')}
-        message={translate('auth.retainedData.message')}
-        actionLabel={translate('auth.retainedData.action')}
+        title={getText('auth.retainedData.title')}
+        message={getText('auth.retainedData.message')}
+        actionLabel={getText('auth.retainedData.action')}
         onAction={() => setIsDialogOpen(true)}
       />
       <ConfirmDialog
         isOpen={isDialogOpen}
-        title={translate('auth.retainedData.confirmTitle')}
-        message={translate('auth.retainedData.confirmMessage')}
-        confirmLabel={translate('common.remove')}
+        title={getText('auth.retainedData.confirmTitle')}
+        message={getText('auth.retainedData.confirmMessage')}
+        confirmLabel={getText('common.remove')}
         isDestructive
         onClose={() => setIsDialogOpen(false)}
         onConfirm={removeData}

@@ -7,7 +7,7 @@ import { HStack } from '@/components/HStack';
 import { IconTile } from '@/components/IconTile';
 import { VStack } from '@/components/VStack';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface LockedCardProps {
   title: string;
@@ -28,7 +28,7 @@ export function LockedCard({ title, message }: LockedCardProps): ReactElement {
         </VStack>
       </HStack>
       <Button
-        label={translate('billing.seePlans')}
+        label={getText('billing.seePlans')}
         variant="secondary"
         size="compact"
         onPress={() => navigation.navigate('Paywall')}

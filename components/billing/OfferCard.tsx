@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { ChoiceCard } from '@/components/ChoiceCard';
 import { VStack } from '@/components/VStack';
 import { calculateSavingPercent } from '@/domain/billing/subscription';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { Offer } from '@/services/billing/billingService';
 import { fontScaleLimits } from '@/theme/typography';
 
@@ -23,9 +23,9 @@ export function OfferCard({
   onPress,
 }: OfferCardProps): ReactElement {
   const { term, price } = offer;
-  const title = translate(`billing.terms.${term}`);
-  const period = translate(`billing.periods.${term}`);
-  const billingInterval = translate('billing.billedEvery', { period });
+  const title = getText(`billing.terms.${term}`);
+  const period = getText(`billing.periods.${term}`);
+  const billingInterval = getText('billing.billedEvery', { period });
 
   if (price === null) {
     return (
@@ -39,7 +39,7 @@ export function OfferCard({
     );
   }
   const savingPercent = calculateSavingPercent(term, price.amount, monthlyAmount);
-  const monthlyEquivalent = translate('billing.monthlyEquivalent', {
+  const monthlyEquivalent = getText('billing.monthlyEquivalent', {
     price: price.formattedMonthlyAmount,
   });
 
@@ -47,7 +47,7 @@ export function OfferCard({
     <ChoiceCard
       title={title}
       description={term === 'monthly' ? billingInterval : monthlyEquivalent}
-      accessibilityLabel={translate('billing.offerLabel', {
+      accessibilityLabel={getText('billing.offerLabel', {
         term: title,
         price: price.formattedAmount,
         period,
@@ -65,7 +65,7 @@ export function OfferCard({
               color="accent"
               maxFontSizeMultiplier={fontScaleLimits.small}
             >
-              {translate('billing.saving', { percent: savingPercent })}
+              {getText('billing.saving', { percent: savingPercent })}
             </AppText>
           )}
         </VStack>

@@ -8,7 +8,7 @@ import { VStack } from '@/components/VStack';
 import type { SubscriptionTerm } from '@/domain/billing/schemas';
 import { useBillingActions } from '@/hooks/billing/useBillingActions';
 import { useOffers } from '@/hooks/billing/useOffers';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { OfferCard } from './OfferCard';
 
@@ -25,21 +25,21 @@ export function OfferPicker(): ReactElement {
 
   return (
     <VStack>
-      {status === 'loading' && <LoadingState message={translate('billing.loadingOffers')} />}
+      {status === 'loading' && <LoadingState message={getText('billing.loadingOffers')} />}
       {status === 'failed' && (
         <Banner
-          message={translate('billing.offersFailed')}
-          actionLabel={translate('common.retry')}
+          message={getText('billing.offersFailed')}
+          actionLabel={getText('common.retry')}
           onAction={reloadOffers}
         />
       )}
       {status === 'loaded' && pricedOffers.length === 0 && (
         <Banner
-          title={translate('billing.unavailable.title')}
-          message={translate('billing.unavailable.message')}
+          title={getText('billing.unavailable.title')}
+          message={getText('billing.unavailable.message')}
         />
       )}
-      <VStack role="radiogroup" aria-label={translate('billing.termsLabel')} gap="xs">
+      <VStack role="radiogroup" aria-label={getText('billing.termsLabel')} gap="xs">
         {offers.map((offer) => (
           <OfferCard
             key={offer.term}
@@ -54,21 +54,21 @@ export function OfferPicker(): ReactElement {
       {selectedOffer?.price && (
         <>
           <Button
-            label={translate('billing.subscribe')}
+            label={getText('billing.subscribe')}
             isBusy={pendingAction === 'purchase'}
             isDisabled={pendingAction === 'restore'}
             onPress={() => purchaseTerm(selectedOffer.term)}
           />
           <AppText variant="caption" align="center">
-            {translate('billing.renewal', {
+            {getText('billing.renewal', {
               price: selectedOffer.price.formattedAmount,
-              period: translate(`billing.periods.${selectedOffer.term}`),
+              period: getText(`billing.periods.${selectedOffer.term}`),
             })}
           </AppText>
         </>
       )}
       <Button
-        label={translate('billing.restore')}
+        label={getText('billing.restore')}
         variant={selectedOffer ? 'neutral' : 'secondary'}
         isBusy={pendingAction === 'restore'}
         isDisabled={pendingAction === 'purchase'}

@@ -4,7 +4,7 @@ import { AccountActions } from '@/components/account/AccountActions';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { useSubscriptionCheck } from '@/hooks/billing/useSubscriptionCheck';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { OfferPicker } from './OfferPicker';
 import { PaywallSummary } from './PaywallSummary';
@@ -14,7 +14,7 @@ export function PaywallContent(): ReactElement {
   const { status, retryCheck } = useSubscriptionCheck();
 
   if (status === 'checking') {
-    return <LoadingState message={translate('billing.checking')} />;
+    return <LoadingState message={getText('billing.checking')} />;
   }
   return (
     <>
@@ -27,9 +27,9 @@ export function PaywallContent(): ReactElement {
         <EmptyState
           icon="cloud-offline-outline"
           tone="warning"
-          title={translate('billing.checkFailed.title')}
-          message={translate('billing.checkFailed.message')}
-          actionLabel={translate('common.retry')}
+          title={getText('billing.checkFailed.title')}
+          message={getText('billing.checkFailed.message')}
+          actionLabel={getText('common.retry')}
           onAction={retryCheck}
         />
       )}

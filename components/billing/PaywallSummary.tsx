@@ -5,7 +5,7 @@ import { IconText } from '@/components/IconText';
 import { VStack } from '@/components/VStack';
 import { getLevelLabel } from '@/content/career/ladders';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectHasEverSubscribed } from '@/store/billing/billingSelectors';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
@@ -17,21 +17,21 @@ export function PaywallSummary(): ReactElement {
     return (
       <VStack gap="xxs">
         <AppText role="heading" variant="cardTitle">
-          {translate('billing.lapsedHeadline')}
+          {getText('billing.lapsedHeadline')}
         </AppText>
-        <AppText color="textSecondary">{translate('billing.lapsedMessage')}</AppText>
+        <AppText color="textSecondary">{getText('billing.lapsedMessage')}</AppText>
       </VStack>
     );
   }
   return (
     <VStack>
       <AppText role="heading" variant="title">
-        {translate('billing.headline', { level: getLevelLabel(targetLevel, country) })}
+        {getText('billing.headline', { level: getLevelLabel(targetLevel, country) })}
       </AppText>
       <VStack gap="xs">
-        <IconText icon="chatbubble-ellipses-outline" text={translate('billing.benefits.coach')} />
-        <IconText icon="trending-up-outline" text={translate('billing.benefits.plan')} />
-        <IconText icon="pulse-outline" text={translate('billing.benefits.burnout')} />
+        <IconText icon="chatbubble-ellipses-outline" text={getText('billing.benefits.coach')} />
+        <IconText icon="trending-up-outline" text={getText('billing.benefits.plan')} />
+        <IconText icon="pulse-outline" text={getText('billing.benefits.burnout')} />
       </VStack>
     </VStack>
   );

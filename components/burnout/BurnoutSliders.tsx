@@ -10,7 +10,7 @@ import {
   MAX_SLEEP_HOURS,
   SLEEP_STEP_HOURS,
 } from '@/domain/burnout/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { formatFactorValue } from './formatFactorValue';
 
@@ -37,9 +37,9 @@ export function BurnoutSliders({ inputs, onChange }: BurnoutSlidersProps): React
         <LabeledSlider
           key={factor}
           {...(factor === 'sleepHours' ? SLEEP_RANGE : SCALE_RANGE)}
-          label={translate(`burnout.factors.${factor}.question`)}
-          minLabel={translate(`burnout.factors.${factor}.minLabel`)}
-          maxLabel={translate(`burnout.factors.${factor}.maxLabel`)}
+          label={getText(`burnout.factors.${factor}.question`)}
+          minLabel={getText(`burnout.factors.${factor}.minLabel`)}
+          maxLabel={getText(`burnout.factors.${factor}.maxLabel`)}
           value={inputs[factor]}
           valueText={formatFactorValue(factor, inputs[factor])}
           onChange={(value) => changeInput(factor, value)}

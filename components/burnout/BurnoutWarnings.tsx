@@ -5,7 +5,7 @@ import { useToday } from '@/context/ClockContext';
 import { calculateWeeklyRise, countHighDays } from '@/domain/burnout/warnings';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectActiveWarnings, selectLastWeekScores } from '@/store/burnout/burnoutSelectors';
 import { dismissWarning } from '@/store/burnout/burnoutSlice';
 
@@ -22,8 +22,8 @@ export function BurnoutWarnings(): ReactElement {
         <PromptCard
           isWarning
           icon="pulse-outline"
-          title={translate('burnout.warnings.sustained_high.title')}
-          message={translate('burnout.warnings.sustained_high.message', {
+          title={getText('burnout.warnings.sustained_high.title')}
+          message={getText('burnout.warnings.sustained_high.message', {
             count: countHighDays(scores, today),
           })}
           onPress={() => navigation.navigate('Support')}
@@ -34,8 +34,8 @@ export function BurnoutWarnings(): ReactElement {
         <PromptCard
           isWarning
           icon="trending-up-outline"
-          title={translate('burnout.warnings.rising_trend.title')}
-          message={translate('burnout.warnings.rising_trend.message', {
+          title={getText('burnout.warnings.rising_trend.title')}
+          message={getText('burnout.warnings.rising_trend.message', {
             count: calculateWeeklyRise(scores, today),
           })}
           onPress={() => navigation.navigate('BurnoutHistory')}

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { type CheckInFormOptions, useCheckInForm } from '@/hooks/burnout/useCheckInForm';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { BurnoutSliders } from './BurnoutSliders';
 
@@ -18,17 +18,17 @@ export function CheckInForm(options: CheckInFormOptions): ReactElement {
   return (
     <Screen
       leading="close"
-      title={translate(`burnout.checkIn.slotTitles.${slot}`)}
+      title={getText(`burnout.checkIn.slotTitles.${slot}`)}
       subtitle={formatDay(options.day, 'long')}
       actions={
         <IconButton
           icon="swap-horizontal"
           variant="filled"
-          accessibilityLabel={translate(`burnout.checkIn.switchFrom.${slot}`)}
+          accessibilityLabel={getText(`burnout.checkIn.switchFrom.${slot}`)}
           onPress={switchSlot}
         />
       }
-      footer={<Button label={translate('common.save')} onPress={submitCheckIn} />}
+      footer={<Button label={getText('common.save')} onPress={submitCheckIn} />}
     >
       <Controller
         control={control}
@@ -38,7 +38,7 @@ export function CheckInForm(options: CheckInFormOptions): ReactElement {
       <FormTextField
         control={control}
         name="note"
-        label={translate('burnout.checkIn.note')}
+        label={getText('burnout.checkIn.note')}
         multiline
         minLines={1}
         maxLines={4}

@@ -6,7 +6,7 @@ import { getDueCheckInSlot } from '@/domain/burnout/checkIns';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLocalTime } from '@/hooks/useLocalTime';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecordsOnDay } from '@/store/records/recordSelectors';
 
 import { SLOT_ICONS } from './slotIcons';
@@ -24,8 +24,8 @@ export function CheckInPrompt(): ReactElement | null {
   return (
     <PromptCard
       icon={SLOT_ICONS[slot]}
-      title={translate(`burnout.checkIn.slotTitles.${slot}`)}
-      message={translate('burnout.checkIn.promptHint')}
+      title={getText(`burnout.checkIn.slotTitles.${slot}`)}
+      message={getText('burnout.checkIn.promptHint')}
       onPress={() => navigation.navigate('CheckIn', { slot })}
     />
   );

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { TextLink } from '@/components/TextLink';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { DayScoreCard } from './DayScoreCard';
 import { HighScoreNotice } from './HighScoreNotice';
@@ -16,14 +16,14 @@ export function CheckInResult({ day }: { day: string }): ReactElement {
   return (
     <Screen
       leading="close"
-      title={translate('burnout.checkIn.resultTitle')}
-      footer={<Button label={translate('common.done')} onPress={navigation.goBack} />}
+      title={getText('burnout.checkIn.resultTitle')}
+      footer={<Button label={getText('common.done')} onPress={navigation.goBack} />}
     >
       <DayScoreCard day={day} />
       <HighScoreNotice day={day} />
       <ScoreBreakdownCard day={day} />
       <TextLink
-        label={translate('burnout.checkIn.viewHistory')}
+        label={getText('burnout.checkIn.viewHistory')}
         isCentered
         // Returns to the history if the check-in was opened from it, and otherwise replaces this modal.
         onPress={() => navigation.popTo('BurnoutHistory')}

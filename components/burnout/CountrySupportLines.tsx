@@ -7,7 +7,7 @@ import {
   getCountrySupport,
   type SupportLine,
 } from '@/content/supportLines';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { SupportLineRow } from './SupportLineRow';
 
@@ -16,22 +16,22 @@ const LINE_GROUPS = ['crisisLines', 'professionLines'] as const;
 export function CountrySupportLines({ countryCode }: { countryCode: string }): ReactElement {
   const support = getCountrySupport(countryCode);
   const emergencyLine: SupportLine = {
-    name: translate('burnout.support.emergencyServices'),
-    description: translate(`burnout.support.${support ? 'emergencyHint' : 'otherEmergencyHint'}`),
+    name: getText('burnout.support.emergencyServices'),
+    description: getText(`burnout.support.${support ? 'emergencyHint' : 'otherEmergencyHint'}`),
     phoneNumber: support?.emergencyNumber ?? DEFAULT_EMERGENCY_NUMBER,
     websiteUrl: null,
   };
 
   return (
     <>
-      <RowGroup title={translate('burnout.support.emergency')}>
+      <RowGroup title={getText('burnout.support.emergency')}>
         <SupportLineRow line={emergencyLine} iconColor="danger" />
       </RowGroup>
       {support === null ? (
-        <Banner tone="neutral" message={translate('burnout.support.otherCountryMessage')} />
+        <Banner tone="neutral" message={getText('burnout.support.otherCountryMessage')} />
       ) : (
         LINE_GROUPS.filter((group) => support[group].length > 0).map((group) => (
-          <RowGroup key={group} title={translate(`burnout.support.${group}`)}>
+          <RowGroup key={group} title={getText(`burnout.support.${group}`)}>
             {support[group].map((line) => (
               <SupportLineRow key={line.name} line={line} />
             ))}

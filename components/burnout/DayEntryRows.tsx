@@ -8,7 +8,7 @@ import { checkInSchema } from '@/domain/burnout/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecordsOnDay } from '@/store/records/recordSelectors';
 
 import { SLOT_ICONS } from './slotIcons';
@@ -26,12 +26,12 @@ export function DayEntryRows({ day }: { day: string }): ReactElement | null {
   );
 
   return (
-    <RowGroup title={translate('burnout.history.entries', { day: formatDay(day, 'short') })}>
+    <RowGroup title={getText('burnout.history.entries', { day: formatDay(day, 'short') })}>
       {orderedCheckIns.map(({ id, slot, note }) => (
         <Row
           key={id}
           icon={SLOT_ICONS[slot]}
-          title={translate(`burnout.checkIn.slotTitles.${slot}`)}
+          title={getText(`burnout.checkIn.slotTitles.${slot}`)}
           subtitle={note ?? undefined}
           trailing={<RecordSyncMarker collection="checkIns" id={id} />}
           onPress={isToday ? () => navigation.navigate('CheckIn', { slot }) : undefined}
@@ -41,7 +41,7 @@ export function DayEntryRows({ day }: { day: string }): ReactElement | null {
         <Row
           key={id}
           icon="mic-outline"
-          title={translate('burnout.history.diary')}
+          title={getText('burnout.history.diary')}
           subtitle={summary || undefined}
           onPress={() => navigation.navigate('DiaryEntry', { entryId: id })}
         />

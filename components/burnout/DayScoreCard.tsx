@@ -8,7 +8,7 @@ import { VStack } from '@/components/VStack';
 import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectDayScore } from '@/store/burnout/burnoutSelectors';
 
 import { BAND_COLORS } from './bandColors';
@@ -20,9 +20,9 @@ interface DayScoreCardProps {
 }
 
 function describeScore(score: number | null, day: string): string {
-  if (score === null) return `${translate('burnout.score')}, ${translate('burnout.noScore')}`;
-  const band = translate(`burnout.bands.${getBurnoutBand(score)}`);
-  return translate('burnout.scoreSummary', { score, band, day: formatDay(day, 'long') });
+  if (score === null) return `${getText('burnout.score')}, ${getText('burnout.noScore')}`;
+  const band = getText(`burnout.bands.${getBurnoutBand(score)}`);
+  return getText('burnout.scoreSummary', { score, band, day: formatDay(day, 'long') });
 }
 
 export function DayScoreCard({ day, onPress }: DayScoreCardProps): ReactElement {
@@ -39,7 +39,7 @@ export function DayScoreCard({ day, onPress }: DayScoreCardProps): ReactElement 
         <VStack gap="xxs" flex>
           <HStack gap="none">
             <AppText variant="overline" flex>
-              {translate('burnout.score')}
+              {getText('burnout.score')}
             </AppText>
             {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
           </HStack>
@@ -50,13 +50,13 @@ export function DayScoreCard({ day, onPress }: DayScoreCardProps): ReactElement 
               numberOfLines={1}
               adjustsFontSizeToFit
             >
-              {translate(`burnout.bands.${band}`)}
+              {getText(`burnout.bands.${band}`)}
             </AppText>
           ) : (
-            <AppText variant="cardTitle">{translate('burnout.noScore')}</AppText>
+            <AppText variant="cardTitle">{getText('burnout.noScore')}</AppText>
           )}
           <AppText variant="secondary">
-            {band ? formatDay(day) : translate('burnout.noScoreHint')}
+            {band ? formatDay(day) : getText('burnout.noScoreHint')}
           </AppText>
         </VStack>
       </HStack>

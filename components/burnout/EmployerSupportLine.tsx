@@ -10,7 +10,7 @@ import { buildPhoneUrl } from '@/domain/burnout/phoneNumber';
 import { profileSchema } from '@/domain/profile/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { saveProfile } from '@/store/profile/profileThunks';
 
 import { SupportLineRow } from './SupportLineRow';
@@ -20,7 +20,7 @@ const employerFormSchema = z.object({
     .unwrap()
     .refine(
       (text) => text === '' || buildPhoneUrl(text) !== null,
-      translate('burnout.support.employer.invalidNumber'),
+      getText('burnout.support.employer.invalidNumber'),
     ),
 });
 
@@ -44,16 +44,16 @@ export function EmployerSupportLine({ phoneNumber }: { phoneNumber: string | nul
   return (
     <>
       <RowGroup
-        title={translate('burnout.support.employer.title')}
-        actionLabel={phoneNumber ? translate('common.edit') : undefined}
-        actionAccessibilityLabel={translate('burnout.support.employer.edit')}
+        title={getText('burnout.support.employer.title')}
+        actionLabel={phoneNumber ? getText('common.edit') : undefined}
+        actionAccessibilityLabel={getText('burnout.support.employer.edit')}
         onAction={openSheet}
       >
         {phoneNumber ? (
           <SupportLineRow
             line={{
-              name: translate('burnout.support.employer.name'),
-              description: translate('burnout.support.employer.description'),
+              name: getText('burnout.support.employer.name'),
+              description: getText('burnout.support.employer.description'),
               phoneNumber,
               websiteUrl: null,
             }}
@@ -61,24 +61,24 @@ export function EmployerSupportLine({ phoneNumber }: { phoneNumber: string | nul
         ) : (
           <Row
             icon="add"
-            title={translate('burnout.support.employer.add')}
-            subtitle={translate('burnout.support.employer.addHint')}
+            title={getText('burnout.support.employer.add')}
+            subtitle={getText('burnout.support.employer.addHint')}
             onPress={openSheet}
           />
         )}
       </RowGroup>
       <Sheet
         isOpen={isSheetOpen}
-        title={translate('burnout.support.employer.sheetTitle')}
+        title={getText('burnout.support.employer.sheetTitle')}
         hasUnsavedChanges={formState.isDirty}
         onClose={() => setIsSheetOpen(false)}
-        footer={<Button label={translate('common.save')} onPress={saveNumber} />}
+        footer={<Button label={getText('common.save')} onPress={saveNumber} />}
       >
         <FormTextField
           control={control}
           name="phoneNumber"
-          label={translate('burnout.support.employer.number')}
-          hint={phoneNumber ? translate('burnout.support.employer.removeHint') : undefined}
+          label={getText('burnout.support.employer.number')}
+          hint={phoneNumber ? getText('burnout.support.employer.removeHint') : undefined}
           keyboardType="phone-pad"
         />
       </Sheet>

@@ -11,7 +11,7 @@ import {
   MIN_ELEVATED_SCORE,
   MIN_HIGH_SCORE,
 } from '@/domain/burnout/burnoutScore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { BAND_COLORS } from './bandColors';
 
@@ -23,12 +23,12 @@ const BAND_RANGES = [
 
 export function FormulaCard(): ReactElement {
   return (
-    <Card leadIn={translate('burnout.formula.title')}>
-      <AppText variant="secondary">{translate('burnout.formula.introduction')}</AppText>
+    <Card leadIn={getText('burnout.formula.title')}>
+      <AppText variant="secondary">{getText('burnout.formula.introduction')}</AppText>
       {BURNOUT_FACTORS.map((factor) => (
         <VStack key={factor} gap="none" accessible>
-          <AppText variant="label">{translate(`burnout.factors.${factor}.name`)}</AppText>
-          <AppText variant="secondary">{translate(`burnout.formula.${factor}`)}</AppText>
+          <AppText variant="label">{getText(`burnout.factors.${factor}.name`)}</AppText>
+          <AppText variant="secondary">{getText(`burnout.formula.${factor}`)}</AppText>
         </VStack>
       ))}
       <HStack wrap>
@@ -36,8 +36,8 @@ export function FormulaCard(): ReactElement {
           <Badge
             key={band}
             tone={BAND_COLORS[band]}
-            label={translate('burnout.formula.bandRange', {
-              band: translate(`burnout.bands.${band}`),
+            label={getText('burnout.formula.bandRange', {
+              band: getText(`burnout.bands.${band}`),
               min,
               max,
             })}

@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectDayScore } from '@/store/burnout/burnoutSelectors';
 
 /** Links to support when the score of `day` is high. */
@@ -17,8 +17,8 @@ export function HighScoreNotice({ day }: { day: string }): ReactElement | null {
     <Banner
       tone="neutral"
       icon="heart-outline"
-      message={translate('burnout.highScore.message')}
-      actionLabel={translate('burnout.support.open')}
+      message={getText('burnout.highScore.message')}
+      actionLabel={getText('burnout.support.open')}
       onAction={() => navigation.navigate('Support')}
     />
   );

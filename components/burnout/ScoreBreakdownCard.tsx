@@ -8,7 +8,7 @@ import { VStack } from '@/components/VStack';
 import { MAX_CONTRIBUTIONS } from '@/domain/burnout/burnoutScore';
 import { calculateScoreBreakdown } from '@/domain/burnout/scoreBreakdown';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectInputsInRange } from '@/store/burnout/burnoutSelectors';
 
 import { formatFactorValue } from './formatFactorValue';
@@ -18,27 +18,27 @@ export function ScoreBreakdownCard({ day }: { day: string }): ReactElement | nul
   if (inputs.length === 0) return null;
 
   const rows = calculateScoreBreakdown(inputs).map(({ factor, averageInput, points }) => ({
-    name: translate(`burnout.factors.${factor}.name`),
+    name: getText(`burnout.factors.${factor}.name`),
     value: formatFactorValue(factor, averageInput),
     points,
     maxPoints: MAX_CONTRIBUTIONS[factor],
   }));
 
   return (
-    <Card leadIn={translate('burnout.breakdown.title')}>
+    <Card leadIn={getText('burnout.breakdown.title')}>
       {rows.map((row) => (
         <VStack
           key={row.name}
           gap="xxs"
           accessible
-          aria-label={translate('burnout.breakdown.rowSummary', row)}
+          aria-label={getText('burnout.breakdown.rowSummary', row)}
         >
           <HStack>
             <HStack wrap flex>
               <AppText variant="label">{row.name}</AppText>
               <AppText variant="secondary">{row.value}</AppText>
             </HStack>
-            <AppText variant="label">{translate('burnout.breakdown.points', row)}</AppText>
+            <AppText variant="label">{getText('burnout.breakdown.points', row)}</AppText>
           </HStack>
           <ProgressBar
             ratio={row.points / row.maxPoints}
@@ -49,7 +49,7 @@ export function ScoreBreakdownCard({ day }: { day: string }): ReactElement | nul
       ))}
       {inputs.length > 1 && (
         <AppText variant="caption">
-          {translate('burnout.breakdown.averaged', { count: inputs.length })}
+          {getText('burnout.breakdown.averaged', { count: inputs.length })}
         </AppText>
       )}
     </Card>

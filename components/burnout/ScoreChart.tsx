@@ -16,7 +16,7 @@ import {
 import type { DatedScore } from '@/domain/burnout/warnings';
 import { addDays, countDaysBetween } from '@/domain/time/days';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 
 import { BAND_COLORS } from './bandColors';
@@ -41,7 +41,7 @@ export interface ScoreChartProps {
 function summarizeScores(scores: DatedScore[]): string {
   const values = scores.map(({ score }) => score);
   const latest = scores.reduce((left, right) => (right.date > left.date ? right : left));
-  return translate('burnout.history.chartSummary', {
+  return getText('burnout.history.chartSummary', {
     count: scores.length,
     lowest: Math.min(...values),
     highest: Math.max(...values),

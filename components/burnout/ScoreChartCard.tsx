@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { VStack } from '@/components/VStack';
 import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { BAND_COLORS } from './bandColors';
 import { ScoreChart, type ScoreChartProps } from './ScoreChart';
@@ -27,26 +27,26 @@ export function ScoreChartCard(chartProps: ScoreChartProps): ReactElement {
           <HStack wrap>
             <AppText variant="hero">{selectedScore.score}</AppText>
             <VStack>
-              <Badge label={translate(`burnout.bands.${band}`)} tone={BAND_COLORS[band]} />
+              <Badge label={getText(`burnout.bands.${band}`)} tone={BAND_COLORS[band]} />
             </VStack>
           </HStack>
           <AppText variant="secondary">{formatDay(selectedScore.date, 'long')}</AppText>
         </VStack>
         <IconButton
           icon="chevron-back"
-          accessibilityLabel={translate('burnout.history.previousDay')}
+          accessibilityLabel={getText('burnout.history.previousDay')}
           isDisabled={!previousScore}
           onPress={() => previousScore && onSelectDay(previousScore.date)}
         />
         <IconButton
           icon="chevron-forward"
-          accessibilityLabel={translate('burnout.history.nextDay')}
+          accessibilityLabel={getText('burnout.history.nextDay')}
           isDisabled={!nextScore}
           onPress={() => nextScore && onSelectDay(nextScore.date)}
         />
       </HStack>
       <ScoreChart {...chartProps} />
-      <AppText variant="caption">{translate('burnout.history.chartHint')}</AppText>
+      <AppText variant="caption">{getText('burnout.history.chartHint')}</AppText>
     </Card>
   );
 }

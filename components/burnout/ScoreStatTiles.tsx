@@ -6,7 +6,7 @@ import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
 import { calculateMean } from '@/domain/burnout/calculateMean';
 import type { DatedScore } from '@/domain/burnout/warnings';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** `scores` must not be empty. */
 export function ScoreStatTiles({ scores }: { scores: DatedScore[] }): ReactElement {
@@ -17,19 +17,19 @@ export function ScoreStatTiles({ scores }: { scores: DatedScore[] }): ReactEleme
   return (
     <HStack align="stretch">
       <StatTile
-        label={translate('burnout.history.average')}
+        label={getText('burnout.history.average')}
         value={String(average)}
-        caption={translate(`burnout.bands.${getBurnoutBand(average)}`)}
+        caption={getText(`burnout.bands.${getBurnoutBand(average)}`)}
       />
       <StatTile
-        label={translate('burnout.history.highest')}
+        label={getText('burnout.history.highest')}
         value={String(highest.score)}
         caption={formatDay(highest.date, 'short')}
       />
       <StatTile
-        label={translate('burnout.history.highDays')}
+        label={getText('burnout.history.highDays')}
         value={String(highDayCount)}
-        caption={translate('burnout.history.ofDays', { count: scores.length })}
+        caption={getText('burnout.history.ofDays', { count: scores.length })}
       />
     </HStack>
   );

@@ -5,7 +5,7 @@ import type { SupportLine } from '@/content/supportLines';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { buildPhoneUrl } from '@/domain/burnout/phoneNumber';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { ColorName } from '@/theme/colors';
 
 interface SupportLineRowProps {
@@ -30,8 +30,8 @@ export function SupportLineRow({ line, iconColor }: SupportLineRowProps): ReactE
         icon="globe-outline"
         title={name}
         subtitle={description}
-        accessibilityLabel={translate('burnout.support.visit', { name })}
-        onPress={() => openUrl(websiteUrl, translate('burnout.support.websiteFailed'))}
+        accessibilityLabel={getText('burnout.support.visit', { name })}
+        onPress={() => openUrl(websiteUrl, getText('burnout.support.websiteFailed'))}
       />
     );
   }
@@ -41,9 +41,9 @@ export function SupportLineRow({ line, iconColor }: SupportLineRowProps): ReactE
       iconColor={iconColor}
       title={`${name}\n${number}`}
       subtitle={description}
-      accessibilityLabel={translate('burnout.support.call', { name, number })}
+      accessibilityLabel={getText('burnout.support.call', { name, number })}
       onPress={() =>
-        openUrl(buildPhoneUrl(number), translate('burnout.support.callFailed', { number }))
+        openUrl(buildPhoneUrl(number), getText('burnout.support.callFailed', { number }))
       }
     />
   );

@@ -6,7 +6,7 @@ import { Checkbox } from '@/components/Checkbox';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectHasWellbeingConsent } from '@/store/profile/profileSelectors';
 import { setWellbeingConsent } from '@/store/profile/profileThunks';
 
@@ -29,12 +29,12 @@ export function WellbeingConsentGate({ title, children }: WellbeingConsentGatePr
       footer={
         <>
           <Checkbox
-            label={translate('onboarding.wellbeing.consent')}
+            label={getText('onboarding.wellbeing.consent')}
             isChecked={isAgreed}
             onChange={setIsAgreed}
           />
           <Button
-            label={translate('common.continue')}
+            label={getText('common.continue')}
             isDisabled={!isAgreed}
             onPress={() => dispatch(setWellbeingConsent(true))}
           />
@@ -43,11 +43,11 @@ export function WellbeingConsentGate({ title, children }: WellbeingConsentGatePr
     >
       <EmptyState
         icon="pulse-outline"
-        title={translate('privacy.consents.wellbeing.grantTitle')}
-        message={`${translate('onboarding.wellbeing.consentDetail')} ${translate('burnout.consentOptional')}`}
+        title={getText('privacy.consents.wellbeing.grantTitle')}
+        message={`${getText('onboarding.wellbeing.consentDetail')} ${getText('burnout.consentOptional')}`}
       />
       <AppText variant="caption" align="center">
-        {translate('burnout.disclaimer')}
+        {getText('burnout.disclaimer')}
       </AppText>
     </Screen>
   );

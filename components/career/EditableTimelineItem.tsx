@@ -7,7 +7,7 @@ import { isMilestoneDone } from '@/domain/career/milestones';
 import type { Milestone } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { completeMilestone, reopenMilestone } from '@/store/career/milestoneThunks';
 
 import { TimelineItem } from './TimelineItem';
@@ -34,8 +34,8 @@ export function EditableTimelineItem({
     dispatch(completeMilestone(milestone.id));
     haptics.playSuccess();
     showToast({
-      message: translate('career.milestones.completed'),
-      actionLabel: translate('common.undo'),
+      message: getText('career.milestones.completed'),
+      actionLabel: getText('common.undo'),
       onAction: () => dispatch(reopenMilestone(milestone.id)),
     });
   }

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { TextLink } from '@/components/TextLink';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 import { listProfessionFields } from './listProfessionFields';
@@ -21,30 +21,25 @@ export function EmptyPlan(): ReactElement {
   return (
     <>
       <TrackCard levels={profile}>
-        <AppText variant="secondary">{translate('career.empty.message')}</AppText>
+        <AppText variant="secondary">{getText('career.empty.message')}</AppText>
         <Button
-          label={translate('career.empty.build')}
+          label={getText('career.empty.build')}
           onPress={() => navigation.navigate('PlanDraft', { currentLevel, targetLevel })}
         />
         <TextLink
-          label={translate('career.target.title')}
+          label={getText('career.target.title')}
           isCentered
           onPress={() => navigation.navigate('PlanTarget', { isPromotion: false })}
         />
       </TrackCard>
       <RowGroup
-        title={translate('career.profile.title')}
-        actionLabel={translate('common.edit')}
-        actionAccessibilityLabel={translate('career.profile.edit')}
+        title={getText('career.profile.title')}
+        actionLabel={getText('common.edit')}
+        actionAccessibilityLabel={getText('career.profile.edit')}
         onAction={() => navigation.navigate('ProfileSettings', { section: 'profession' })}
       >
         {listProfessionFields(profile).map(({ icon, label, text }) => (
-          <Row
-            key={label}
-            icon={icon}
-            title={label}
-            subtitle={text || translate('common.notSet')}
-          />
+          <Row key={label} icon={icon} title={label} subtitle={text || getText('common.notSet')} />
         ))}
       </RowGroup>
     </>

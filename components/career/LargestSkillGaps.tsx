@@ -4,7 +4,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 
 import { SkillGapRow } from './SkillGapRow';
@@ -18,12 +18,12 @@ export function LargestSkillGaps(): ReactElement {
 
   return (
     <RowGroup
-      title={translate('career.skills.title')}
+      title={getText('career.skills.title')}
       footnote={
-        unratedCount > 0 ? translate('career.skills.unrated', { count: unratedCount }) : undefined
+        unratedCount > 0 ? getText('career.skills.unrated', { count: unratedCount }) : undefined
       }
-      actionLabel={translate('career.seeAll')}
-      actionAccessibilityLabel={translate('career.skills.seeAll')}
+      actionLabel={getText('career.seeAll')}
+      actionAccessibilityLabel={getText('career.skills.seeAll')}
       onAction={() => navigation.navigate('SkillGaps')}
     >
       {skillGaps.slice(0, VISIBLE_SKILL_COUNT).map((skillGap) => (
@@ -36,7 +36,7 @@ export function LargestSkillGaps(): ReactElement {
       {skillGaps.length === 0 && (
         <Row
           icon="add"
-          title={translate('career.skills.add')}
+          title={getText('career.skills.add')}
           onPress={() => navigation.navigate('SkillEditor')}
         />
       )}

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { useToday } from '@/context/ClockContext';
 import type { DraftMilestone } from '@/domain/career/generatePlan';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function MilestoneDate({ milestone }: { milestone: DraftMilestone }): ReactElement | null {
   const today = useToday();
@@ -13,7 +13,7 @@ export function MilestoneDate({ milestone }: { milestone: DraftMilestone }): Rea
   if (completedOn !== null) {
     return (
       <AppText variant="caption">
-        {translate('career.milestones.completedOn', { date: formatDay(completedOn, 'withYear') })}
+        {getText('career.milestones.completedOn', { date: formatDay(completedOn, 'withYear') })}
       </AppText>
     );
   }
@@ -22,7 +22,7 @@ export function MilestoneDate({ milestone }: { milestone: DraftMilestone }): Rea
   const isOverdue = dueDate < today;
   return (
     <AppText variant="captionStrong" color={isOverdue ? 'warning' : 'textSecondary'}>
-      {translate(isOverdue ? 'career.milestones.overdue' : 'career.milestones.due', {
+      {getText(isOverdue ? 'career.milestones.overdue' : 'career.milestones.due', {
         date: formatDay(dueDate, 'withYear'),
       })}
     </AppText>

@@ -9,7 +9,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import type { MilestoneFormValues } from '@/domain/career/formSchemas';
 import { toggleItem } from '@/domain/forms/toggleItem';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 
 interface MilestoneFormFieldsProps {
@@ -31,8 +31,8 @@ export function MilestoneFormFields({
       <FormTextField
         control={control}
         name="title"
-        label={translate('career.milestoneEditor.title')}
-        placeholder={translate('career.milestoneEditor.titlePlaceholder')}
+        label={getText('career.milestoneEditor.title')}
+        placeholder={getText('career.milestoneEditor.titlePlaceholder')}
         multiline
         minLines={1}
         submitBehavior="blurAndSubmit"
@@ -40,12 +40,12 @@ export function MilestoneFormFields({
       <FormTextField
         control={control}
         name="criterion"
-        label={translate('career.milestoneEditor.criterion')}
-        hint={translate('career.milestoneEditor.criterionHint')}
+        label={getText('career.milestoneEditor.criterion')}
+        hint={getText('career.milestoneEditor.criterionHint')}
         multiline
       />
       <DateField
-        label={translate('career.milestoneEditor.dueDate')}
+        label={getText('career.milestoneEditor.dueDate')}
         value={dueDate.value}
         onChange={dueDate.onChange}
         onClear={() => dueDate.onChange(null)}
@@ -53,8 +53,8 @@ export function MilestoneFormFields({
       {canActivate && (
         <RowGroup>
           <SwitchRow
-            title={translate('career.milestoneEditor.activate')}
-            subtitle={translate('career.milestoneEditor.activateHint')}
+            title={getText('career.milestoneEditor.activate')}
+            subtitle={getText('career.milestoneEditor.activateHint')}
             isOn={shouldActivate.value}
             onChange={shouldActivate.onChange}
           />
@@ -62,7 +62,7 @@ export function MilestoneFormFields({
       )}
       {skillGaps.length > 0 && (
         <ChipGroup
-          label={translate('career.milestoneEditor.skills')}
+          label={getText('career.milestoneEditor.skills')}
           options={skillGaps.map(({ skill }) => ({ value: skill, label: skill }))}
           selected={skills.value}
           onSelect={(skill) => skills.onChange(toggleItem(skills.value, skill))}

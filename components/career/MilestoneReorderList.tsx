@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import type { Milestone } from '@/domain/career/schemas';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 import { moveMilestone } from '@/store/career/milestoneThunks';
 
@@ -18,7 +18,7 @@ export function MilestoneReorderList({ milestones }: { milestones: Milestone[] }
   return (
     <>
       <AppText variant="secondary">
-        {translate(
+        {getText(
           hasPromotionDate
             ? 'career.milestones.reorderHintWithDates'
             : 'career.milestones.reorderHint',
@@ -33,13 +33,13 @@ export function MilestoneReorderList({ milestones }: { milestones: Milestone[] }
               <HStack gap="none">
                 <IconButton
                   icon="arrow-up"
-                  accessibilityLabel={translate('career.milestones.moveUp', { title })}
+                  accessibilityLabel={getText('career.milestones.moveUp', { title })}
                   isDisabled={index === 0}
                   onPress={() => dispatch(moveMilestone(id, index - 1))}
                 />
                 <IconButton
                   icon="arrow-down"
-                  accessibilityLabel={translate('career.milestones.moveDown', { title })}
+                  accessibilityLabel={getText('career.milestones.moveDown', { title })}
                   isDisabled={index === milestones.length - 1}
                   onPress={() => dispatch(moveMilestone(id, index + 1))}
                 />

@@ -8,7 +8,7 @@ import { RecordSyncMarker } from '@/components/sync/RecordSyncMarker';
 import type { NetworkItem } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { saveRecord } from '@/store/records/recordActions';
 import { opacities, sizes, spacing } from '@/theme/spacing';
 
@@ -26,7 +26,7 @@ export function NetworkItemRow({ item }: { item: NetworkItem }): ReactElement {
       />
       <Pressable
         role="button"
-        aria-label={translate('career.network.edit', { text: item.text })}
+        aria-label={getText('career.network.edit', { text: item.text })}
         onPress={() => navigation.navigate('NetworkItemEditor', { networkItemId: item.id })}
         style={({ pressed }) => [styles.text, pressed && styles.pressed]}
       >

@@ -4,7 +4,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanNetworkItems } from '@/store/career/careerSelectors';
 
 import { NetworkItemRow } from './NetworkItemRow';
@@ -17,9 +17,9 @@ export function NetworkSummary(): ReactElement {
 
   return (
     <RowGroup
-      title={translate('career.network.title')}
-      actionLabel={translate('career.seeAll')}
-      actionAccessibilityLabel={translate('career.network.seeAll')}
+      title={getText('career.network.title')}
+      actionLabel={getText('career.seeAll')}
+      actionAccessibilityLabel={getText('career.network.seeAll')}
       onAction={() => navigation.navigate('NetworkStrategy')}
     >
       {networkItems.slice(0, VISIBLE_ITEM_COUNT).map((item) => (
@@ -27,8 +27,8 @@ export function NetworkSummary(): ReactElement {
       ))}
       <Row
         icon="people-outline"
-        title={translate('career.links.sponsors')}
-        subtitle={translate('career.links.sponsorsSubtitle')}
+        title={getText('career.links.sponsors')}
+        subtitle={getText('career.links.sponsorsSubtitle')}
         onPress={() => navigation.navigate('Sponsors')}
       />
     </RowGroup>

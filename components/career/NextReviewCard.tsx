@@ -7,7 +7,7 @@ import { VStack } from '@/components/VStack';
 import type { CareerPlan } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { moveNextReview } from '@/store/career/reviewThunks';
 
 import { ReviewDateField } from './ReviewDateField';
@@ -19,8 +19,8 @@ export function NextReviewCard({ plan }: { plan: CareerPlan }): ReactElement {
   return (
     <VStack>
       <SectionHeader
-        title={translate('career.review.title')}
-        actionLabel={translate('career.pastReviews.title')}
+        title={getText('career.review.title')}
+        actionLabel={getText('career.pastReviews.title')}
         onAction={() => navigation.navigate('PastReviews')}
       />
       <Card>
@@ -31,7 +31,7 @@ export function NextReviewCard({ plan }: { plan: CareerPlan }): ReactElement {
         />
         <Button
           variant="secondary"
-          label={translate('career.review.start')}
+          label={getText('career.review.start')}
           onPress={() => navigation.navigate('PlanReview')}
         />
       </Card>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 /** For the screens that Tools or a reminder can open before a plan exists. */
@@ -14,9 +14,9 @@ export function NoPlanState({ message }: { message?: string }): ReactElement {
   return (
     <EmptyState
       icon="flag-outline"
-      title={translate('career.noPlan.title')}
-      message={message ?? translate('career.noPlan.message')}
-      actionLabel={translate('career.empty.build')}
+      title={getText('career.noPlan.title')}
+      message={message ?? getText('career.noPlan.message')}
+      actionLabel={getText('career.empty.build')}
       onAction={() => navigation.replace('PlanDraft', { currentLevel, targetLevel })}
     />
   );

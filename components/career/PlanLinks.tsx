@@ -7,7 +7,7 @@ import type { CareerPlan } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPastPlans } from '@/store/career/careerSelectors';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
@@ -18,41 +18,39 @@ export function PlanLinks({ plan }: { plan: CareerPlan }): ReactElement {
   const hasHigherLevel = getDefaultTargetLevelId(currentLevel) !== null;
 
   return (
-    <RowGroup title={translate('career.links.title')}>
+    <RowGroup title={getText('career.links.title')}>
       <Row
         icon="document-text-outline"
-        title={translate('career.links.promotionCase')}
-        subtitle={translate('career.links.promotionCaseSubtitle')}
+        title={getText('career.links.promotionCase')}
+        subtitle={getText('career.links.promotionCaseSubtitle')}
         onPress={() => navigation.navigate('PromotionCase')}
       />
       <Row
         icon="calendar-outline"
-        title={translate('career.promotionDate.label')}
+        title={getText('career.promotionDate.label')}
         value={
-          plan.promotionDate
-            ? formatDay(plan.promotionDate, 'withYear')
-            : translate('common.notSet')
+          plan.promotionDate ? formatDay(plan.promotionDate, 'withYear') : getText('common.notSet')
         }
         onPress={() => navigation.navigate('Milestones')}
       />
       {hasHigherLevel && (
         <Row
           icon="ribbon-outline"
-          title={translate('career.target.promotionTitle')}
+          title={getText('career.target.promotionTitle')}
           onPress={() => navigation.navigate('PlanTarget', { isPromotion: true })}
         />
       )}
       {hasHigherLevel && (
         <Row
           icon="flag-outline"
-          title={translate('career.target.title')}
+          title={getText('career.target.title')}
           onPress={() => navigation.navigate('PlanTarget', { isPromotion: false })}
         />
       )}
       {pastPlanCount > 0 && (
         <Row
           icon="archive-outline"
-          title={translate('career.history.title')}
+          title={getText('career.history.title')}
           value={String(pastPlanCount)}
           onPress={() => navigation.navigate('PlanHistory')}
         />

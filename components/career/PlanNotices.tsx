@@ -6,7 +6,7 @@ import { hasSameLevels } from '@/domain/career/levelPair';
 import type { CareerPlan } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 import { formatLevelPair } from './formatLevelPair';
@@ -21,12 +21,12 @@ export function PlanNotices({ plan }: { plan: CareerPlan }): ReactElement {
     <>
       {!hasSameLevels(plan, profile) && (
         <Banner
-          title={translate('career.levelsChanged.title')}
-          message={translate('career.levelsChanged.message', {
+          title={getText('career.levelsChanged.title')}
+          message={getText('career.levelsChanged.message', {
             profileLevels: formatLevelPair(profile, country),
             planLevels: formatLevelPair(plan, country),
           })}
-          actionLabel={translate('career.levelsChanged.build')}
+          actionLabel={getText('career.levelsChanged.build')}
           onAction={() => navigation.navigate('PlanDraft', { currentLevel, targetLevel })}
         />
       )}
@@ -34,9 +34,9 @@ export function PlanNotices({ plan }: { plan: CareerPlan }): ReactElement {
         <Banner
           tone="accent"
           icon="calendar-outline"
-          title={translate('career.review.dueTitle')}
-          message={translate('career.review.dueMessage')}
-          actionLabel={translate('career.review.dueAction')}
+          title={getText('career.review.dueTitle')}
+          message={getText('career.review.dueMessage')}
+          actionLabel={getText('career.review.dueAction')}
           onAction={() => navigation.navigate('PlanReview')}
         />
       )}

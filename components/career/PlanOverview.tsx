@@ -6,7 +6,7 @@ import { isMilestoneUnfinished } from '@/domain/career/milestones';
 import type { CareerPlan } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanMilestones } from '@/store/career/careerSelectors';
 
 import { LargestSkillGaps } from './LargestSkillGaps';
@@ -29,7 +29,7 @@ export function PlanOverview({ plan }: { plan: CareerPlan }): ReactElement {
         <PlanProgress milestones={milestones} />
         {milestones.some(isMilestoneUnfinished) && (
           <Button
-            label={translate('career.milestones.openCoach')}
+            label={getText('career.milestones.openCoach')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Coach' })}
           />
         )}

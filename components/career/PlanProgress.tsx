@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { VStack } from '@/components/VStack';
 import { isMilestoneDone } from '@/domain/career/milestones';
 import type { Milestone } from '@/domain/career/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function PlanProgress({ milestones }: { milestones: Milestone[] }): ReactElement | null {
   if (milestones.length === 0) return null;
@@ -15,7 +15,7 @@ export function PlanProgress({ milestones }: { milestones: Milestone[] }): React
     <VStack gap="xs">
       <ProgressBar ratio={doneCount / milestones.length} accessibilityLabel={null} height={8} />
       <AppText variant="secondary">
-        {translate('career.track.progress', { doneCount, count: milestones.length })}
+        {getText('career.track.progress', { doneCount, count: milestones.length })}
       </AppText>
     </VStack>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DateField } from '@/components/DateField';
 import { useToday } from '@/context/ClockContext';
 import { addDays } from '@/domain/time/days';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface PromotionDateFieldProps {
   value: string | null;
@@ -15,8 +15,8 @@ export function PromotionDateField({ value, onChange }: PromotionDateFieldProps)
 
   return (
     <DateField
-      label={translate('career.promotionDate.label')}
-      hint={translate('career.promotionDate.hint')}
+      label={getText('career.promotionDate.label')}
+      hint={getText('career.promotionDate.hint')}
       value={value}
       minDay={addDays(today, 1)}
       onChange={onChange}

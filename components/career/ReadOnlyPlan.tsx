@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/RowGroup';
 import type { PlanDraft } from '@/domain/career/generatePlan';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 import { SkillGapRow } from './SkillGapRow';
@@ -22,14 +22,14 @@ export function ReadOnlyPlan({ milestones, skillGaps, networkStrategy }: PlanDra
         )}
       />
       {skillGaps.length > 0 && (
-        <RowGroup title={translate('career.skills.title')}>
+        <RowGroup title={getText('career.skills.title')}>
           {skillGaps.map((skillGap, index) => (
             <SkillGapRow key={index} skillGap={skillGap} />
           ))}
         </RowGroup>
       )}
       {networkStrategy.length > 0 && (
-        <RowGroup title={translate('career.network.title')}>
+        <RowGroup title={getText('career.network.title')}>
           {networkStrategy.map((text, index) => (
             <AppText key={index} style={styles.networkItem}>
               {text}

@@ -7,7 +7,7 @@ import {
   MAX_REVIEW_SHIFT_DAYS,
 } from '@/domain/career/reviewSchedule';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface ReviewDateFieldProps {
   lastReviewAt: string;
@@ -24,8 +24,8 @@ export function ReviewDateField({
 
   return (
     <DateField
-      label={translate('career.review.nextDate')}
-      hint={translate('career.review.nextDateHint', {
+      label={getText('career.review.nextDate')}
+      hint={getText('career.review.nextDateHint', {
         dayCount: MAX_REVIEW_SHIFT_DAYS,
         date: formatDay(calculateNextReviewDate(lastReviewAt), 'short'),
       })}

@@ -5,7 +5,7 @@ import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useActivePause } from '@/hooks/pause/useActivePause';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 
 /** Offers the quarterly review on Home while it is due, except during a pause. */
@@ -19,8 +19,8 @@ export function ReviewPrompt(): ReactElement | null {
   return (
     <PromptCard
       icon="flag-outline"
-      title={translate('career.review.promptTitle')}
-      message={translate('career.review.promptMessage')}
+      title={getText('career.review.promptTitle')}
+      message={getText('career.review.promptMessage')}
       onPress={() => navigation.navigate('PlanReview')}
     />
   );

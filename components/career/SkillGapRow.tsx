@@ -6,7 +6,7 @@ import { HStack } from '@/components/HStack';
 import { Icon } from '@/components/Icon';
 import type { DraftSkillGap } from '@/domain/career/generatePlan';
 import { calculateGapSize } from '@/domain/career/skillGaps';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/spacing';
 
@@ -21,8 +21,8 @@ interface SkillGapRowProps {
 export function SkillGapRow({ skillGap, onPress }: SkillGapRowProps): ReactElement {
   const { skill, current, required, isSelfRated } = skillGap;
   const gapSize = calculateGapSize(skillGap);
-  const currentLabel = translate(isSelfRated ? 'career.skills.current' : 'career.skills.typical');
-  const ratingsText = translate('career.skills.ratings', { currentLabel, current, required });
+  const currentLabel = getText(isSelfRated ? 'career.skills.current' : 'career.skills.typical');
+  const ratingsText = getText('career.skills.ratings', { currentLabel, current, required });
   const content = (
     <>
       <HStack>
@@ -30,14 +30,12 @@ export function SkillGapRow({ skillGap, onPress }: SkillGapRowProps): ReactEleme
           {skill}
         </AppText>
         <AppText variant="captionStrong" color={gapSize === 0 ? 'success' : 'textSecondary'}>
-          {gapSize === 0
-            ? translate('career.skills.met')
-            : translate('career.skills.gap', { gapSize })}
+          {gapSize === 0 ? getText('career.skills.met') : getText('career.skills.gap', { gapSize })}
         </AppText>
         {onPress && <Icon name="chevron-forward" size={16} color="textMuted" />}
       </HStack>
       <RatingBar label={currentLabel} rating={current} color="accent" />
-      <RatingBar label={translate('career.skills.required')} rating={required} color="textMuted" />
+      <RatingBar label={getText('career.skills.required')} rating={required} color="textMuted" />
     </>
   );
 

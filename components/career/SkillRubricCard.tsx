@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { HStack } from '@/components/HStack';
 import { getSkillRubric, RUBRIC_LEVELS } from '@/content/career/skillRubrics';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SkillRubricCard({
   templateSkillId,
@@ -15,7 +15,7 @@ export function SkillRubricCard({
   const rubric = getSkillRubric(templateSkillId);
 
   return (
-    <Card leadIn={translate('career.skillEditor.rubric')}>
+    <Card leadIn={getText('career.skillEditor.rubric')}>
       {RUBRIC_LEVELS.map((level) => (
         <HStack key={level} gap="sm" align="flex-start" accessible>
           <AppText variant="label" style={styles.level}>

@@ -6,7 +6,7 @@ import { getLevelLabel } from '@/content/career/ladders';
 import type { DraftMilestone } from '@/domain/career/generatePlan';
 import { groupByStage } from '@/domain/career/groupByStage';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 import { TimelineCard } from './TimelineCard';
@@ -31,8 +31,8 @@ export function StagedTimeline<Item extends DraftMilestone>({
           <SectionHeader
             title={
               stage.levelId === null
-                ? translate('career.milestones.own')
-                : translate('career.milestones.stage', {
+                ? getText('career.milestones.own')
+                : getText('career.milestones.stage', {
                     level: getLevelLabel(stage.levelId, country),
                   })
             }

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import type { DraftMilestone } from '@/domain/career/generatePlan';
 import { isMilestoneDone } from '@/domain/career/milestones';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { opacities, radii, sizes, spacing } from '@/theme/spacing';
 
@@ -35,7 +35,7 @@ export function TimelineMarker({
         <Pressable
           role="checkbox"
           aria-checked={isDone}
-          aria-label={translate('career.milestones.complete', { title: milestone.title })}
+          aria-label={getText('career.milestones.complete', { title: milestone.title })}
           onPress={() => onToggle()}
           style={({ pressed }) => [styles.target, pressed && styles.pressed]}
         >

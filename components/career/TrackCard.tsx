@@ -9,7 +9,7 @@ import { VStack } from '@/components/VStack';
 import { getLevelLabel } from '@/content/career/ladders';
 import type { LevelPair } from '@/domain/career/levelPair';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 interface TrackCardProps {
@@ -21,10 +21,10 @@ export function TrackCard({ levels, children }: TrackCardProps): ReactElement {
   const { profession, country } = useAppSelector(selectProfile);
 
   return (
-    <Card variant="featured" leadIn={translate(`career.track.${profession}`)}>
+    <Card variant="featured" leadIn={getText(`career.track.${profession}`)}>
       <HStack gap="sm" justify="space-between">
         <VStack gap="none" accessible style={styles.level}>
-          <AppText variant="caption">{translate('career.track.current')}</AppText>
+          <AppText variant="caption">{getText('career.track.current')}</AppText>
           <AppText variant="cardTitle">{getLevelLabel(levels.currentLevel, country)}</AppText>
         </VStack>
         {levels.targetLevel !== levels.currentLevel && (
@@ -32,7 +32,7 @@ export function TrackCard({ levels, children }: TrackCardProps): ReactElement {
             <Icon name="arrow-forward" size={20} color="textSecondary" />
             <VStack gap="none" accessible style={styles.level}>
               <AppText variant="caption" align="right">
-                {translate('career.track.target')}
+                {getText('career.track.target')}
               </AppText>
               <AppText variant="cardTitle" align="right" color="accent">
                 {getLevelLabel(levels.targetLevel, country)}

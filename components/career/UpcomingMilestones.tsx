@@ -8,7 +8,7 @@ import { VStack } from '@/components/VStack';
 import { isMilestoneUnfinished } from '@/domain/career/milestones';
 import type { Milestone } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { EditableTimelineItem } from './EditableTimelineItem';
 import { TimelineCard } from './TimelineCard';
@@ -25,9 +25,9 @@ export function UpcomingMilestones({ milestones }: { milestones: Milestone[] }):
   return (
     <VStack>
       <SectionHeader
-        title={translate('career.milestones.title')}
-        actionLabel={translate('career.seeAll')}
-        actionAccessibilityLabel={translate('career.milestones.seeAll')}
+        title={getText('career.milestones.title')}
+        actionLabel={getText('career.seeAll')}
+        actionAccessibilityLabel={getText('career.milestones.seeAll')}
         onAction={() => navigation.navigate('Milestones')}
       />
       {upcomingMilestones.length > 0 ? (
@@ -41,12 +41,12 @@ export function UpcomingMilestones({ milestones }: { milestones: Milestone[] }):
           ))}
         </TimelineCard>
       ) : (
-        <Card title={translate(`career.milestones.${emptyReason}Title`)}>
+        <Card title={getText(`career.milestones.${emptyReason}Title`)}>
           <AppText variant="secondary">
-            {translate(`career.milestones.${emptyReason}Message`)}
+            {getText(`career.milestones.${emptyReason}Message`)}
           </AppText>
           <Button
-            label={translate('career.milestones.add')}
+            label={getText('career.milestones.add')}
             onPress={() => navigation.navigate('MilestoneEditor')}
           />
         </Card>

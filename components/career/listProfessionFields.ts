@@ -1,7 +1,7 @@
 import type { IconName } from '@/components/Icon';
 import { getLadderId } from '@/content/career/ladders';
 import type { Profile } from '@/domain/profile/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface ProfessionField {
   icon: IconName;
@@ -15,12 +15,12 @@ export function listProfessionFields(profile: Profile): ProfessionField[] {
     return [
       {
         icon: 'business-outline',
-        label: translate('career.profile.ladder'),
-        text: translate(`career.ladders.${getLadderId(profile)}`),
+        label: getText('career.profile.ladder'),
+        text: getText(`career.ladders.${getLadderId(profile)}`),
       },
       {
         icon: 'briefcase-outline',
-        label: translate('career.profile.focusAreas'),
+        label: getText('career.profile.focusAreas'),
         text: profile.focusAreas.join(', '),
       },
     ];
@@ -28,13 +28,13 @@ export function listProfessionFields(profile: Profile): ProfessionField[] {
   return [
     {
       icon: 'school-outline',
-      label: translate('career.profile.pqe'),
+      label: getText('career.profile.pqe'),
       text:
-        profile.pqeYears === null ? '' : translate('career.track.pqe', { count: profile.pqeYears }),
+        profile.pqeYears === null ? '' : getText('career.track.pqe', { count: profile.pqeYears }),
     },
     {
       icon: 'briefcase-outline',
-      label: translate('career.profile.practiceAreas'),
+      label: getText('career.profile.practiceAreas'),
       text: profile.practiceAreas.join(', '),
     },
   ];

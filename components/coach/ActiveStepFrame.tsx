@@ -4,14 +4,14 @@ import { Card } from '@/components/Card';
 import { useToday } from '@/context/ClockContext';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 function formatLeadIn(step: ActiveStep, today: string): string {
   if (step.state === 'proposed') {
-    return translate(step.attempt > 1 ? 'coach.step.adapted' : 'coach.step.proposed');
+    return getText(step.attempt > 1 ? 'coach.step.adapted' : 'coach.step.proposed');
   }
   const day = formatRelativeDay(step.scheduledDay ?? step.suggestedDay, today);
-  return translate(step.state === 'scheduled' ? 'coach.step.scheduled' : 'coach.step.followUp', {
+  return getText(step.state === 'scheduled' ? 'coach.step.scheduled' : 'coach.step.followUp', {
     day,
   });
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ScheduleStepSheet } from '@/components/coach/ScheduleStepSheet';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface AddToPlannerButtonProps {
   step: ActiveStep;
@@ -16,7 +16,7 @@ export function AddToPlannerButton({ step, size }: AddToPlannerButtonProps): Rea
   return (
     <>
       <Button
-        label={translate('coach.step.addToPlanner')}
+        label={getText('coach.step.addToPlanner')}
         size={size}
         onPress={() => setIsSheetOpen(true)}
       />

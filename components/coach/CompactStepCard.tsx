@@ -11,7 +11,7 @@ import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const LINE_COUNTS = { proposed: 5, scheduled: 2, followup_due: 4 };
 const SHORT_WINDOW_LINE_COUNTS = { proposed: 3, scheduled: 2, followup_due: 2 };
@@ -34,9 +34,9 @@ export function CompactStepCard({ step }: { step: ActiveStep }): ReactElement {
       {step.state === 'proposed' && (
         <>
           <AppText variant="caption">
-            {translate('coach.step.summary', {
+            {getText('coach.step.summary', {
               duration: formatDuration(step.minutes),
-              provenance: translate(`coach.provenance.${step.provenance}`),
+              provenance: getText(`coach.provenance.${step.provenance}`),
             })}
           </AppText>
           <HStack>
@@ -46,8 +46,8 @@ export function CompactStepCard({ step }: { step: ActiveStep }): ReactElement {
             <Button
               variant="ghost"
               size="compact"
-              label={translate('coach.step.details')}
-              accessibilityLabel={translate('coach.step.detailsLabel')}
+              label={getText('coach.step.details')}
+              accessibilityLabel={getText('coach.step.detailsLabel')}
               onPress={openCoach}
             />
           </HStack>

@@ -9,7 +9,7 @@ import { chatTextSchema } from '@/domain/coach/schemas';
 import { useAiConsentPrompt } from '@/hooks/ai/useAiConsentPrompt';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDraft } from '@/hooks/useDraft';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { getValidationMessage } from '@/i18n/validationMessages';
 import { selectAiConsent } from '@/store/ai/aiSelectors';
 import { MESSAGE_DRAFT_KEY, sendDraftMessage, sendMessage } from '@/store/coach/chatThunks';
@@ -34,9 +34,9 @@ export function Composer(): ReactElement {
       )}
       {!isAiDeclined && <ReplacementPreview text={draft} />}
       <TextField
-        label={translate('coach.composer.label')}
+        label={getText('coach.composer.label')}
         isLabelHidden
-        placeholder={translate('coach.composer.placeholder')}
+        placeholder={getText('coach.composer.placeholder')}
         multiline
         minLines={1}
         maxLines={MAX_VISIBLE_LINE_COUNT}
@@ -47,7 +47,7 @@ export function Composer(): ReactElement {
           <IconButton
             icon="arrow-up"
             variant="accent"
-            accessibilityLabel={translate('coach.composer.send')}
+            accessibilityLabel={getText('coach.composer.send')}
             isDisabled={isBlank || error !== undefined}
             onPress={() => runAfterDecision(() => dispatch(sendDraftMessage()))}
           />

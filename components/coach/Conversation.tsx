@@ -9,7 +9,7 @@ import { useToday } from '@/context/ClockContext';
 import type { ConversationItem } from '@/domain/coach/conversation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectConversation } from '@/store/coach/coachSelectors';
 import { spacing } from '@/theme/spacing';
 
@@ -41,7 +41,7 @@ export function Conversation({ dayHeader, children }: ConversationProps): ReactE
     <FlatList
       ref={listRef}
       inverted
-      aria-label={translate('coach.conversationLabel')}
+      aria-label={getText('coach.conversationLabel')}
       data={items}
       renderItem={({ item }) => (
         <VStack>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { VStack } from '@/components/VStack';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** More compact than `EmptyState`, because it shares the screen with a card and the composer. */
 export function ConversationIntro(): ReactElement {
@@ -11,10 +11,10 @@ export function ConversationIntro(): ReactElement {
     <VStack gap="xs" align="center">
       <Icon name="compass-outline" size={36} color="accent" />
       <AppText role="heading" variant="cardTitle" align="center">
-        {translate('coach.intro.title')}
+        {getText('coach.intro.title')}
       </AppText>
       <AppText color="textSecondary" align="center">
-        {translate('coach.intro.message')}
+        {getText('coach.intro.message')}
       </AppText>
     </VStack>
   );

@@ -11,7 +11,7 @@ import {
 } from '@/domain/coach/stepLifecycle';
 import { useStepTask } from '@/hooks/coach/useStepTask';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { answerFollowUp } from '@/store/coach/stepThunks';
 
 export function FollowUpAnswers({ step }: { step: ActiveStep }): ReactElement {
@@ -30,7 +30,7 @@ export function FollowUpAnswers({ step }: { step: ActiveStep }): ReactElement {
       {FOLLOW_UP_ANSWERS.map((answer) => (
         <View key={answer} style={styles.answer}>
           <Chip
-            label={translate(`coach.answers.${answer}`)}
+            label={getText(`coach.answers.${answer}`)}
             isSelected={answer === 'done' && isTaskDone}
             onPress={() => submitAnswer(answer)}
           />

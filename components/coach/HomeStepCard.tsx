@@ -9,7 +9,7 @@ import { StepRequestStatus } from '@/components/coach/StepRequestStatus';
 import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
 import { useActiveStep } from '@/hooks/coach/useActiveStep';
 import { useActivePause } from '@/hooks/pause/useActivePause';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function HomeStepCard(): ReactElement {
   const isSubscribed = useIsSubscribed();
@@ -18,10 +18,7 @@ export function HomeStepCard(): ReactElement {
 
   if (!isSubscribed) {
     return (
-      <LockedCard
-        title={translate('coach.locked.title')}
-        message={translate('coach.locked.message')}
-      />
+      <LockedCard title={getText('coach.locked.title')} message={getText('coach.locked.message')} />
     );
   }
   return (

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/context/ClockContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectConversation } from '@/store/coach/coachSelectors';
 
 /** The Coach tab without a subscription: the paywall, and read-only access to the conversation. */
@@ -14,7 +14,7 @@ export function LapsedCoach(): ReactElement {
   const today = useToday();
   const hasHistory = useAppSelector((state) => selectConversation(state, today).length > 0);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
-  const historyLabel = translate('coach.locked.showHistory');
+  const historyLabel = getText('coach.locked.showHistory');
 
   if (isHistoryOpen) {
     return (
@@ -30,7 +30,7 @@ export function LapsedCoach(): ReactElement {
   }
   return (
     <Screen
-      title={translate('coach.title')}
+      title={getText('coach.title')}
       actions={
         hasHistory && (
           <IconButton

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ProvenanceRow } from '@/components/coach/ProvenanceRow';
 import type { CoachMessage } from '@/domain/coach/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/spacing';
 
@@ -14,7 +14,7 @@ export function MessageBubble({ message }: { message: CoachMessage }): ReactElem
   if (message.provenance === 'user') {
     return (
       <View style={[styles.bubble, styles.userBubble]}>
-        <AppText selectable aria-label={translate('coach.yourMessage', { text: message.text })}>
+        <AppText selectable aria-label={getText('coach.yourMessage', { text: message.text })}>
           {message.text}
         </AppText>
       </View>

@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import {
   selectRepeatedlyMissedMilestoneId,
   selectUnfinishedMilestones,
@@ -32,14 +32,14 @@ export function MilestoneChangeOffer(): ReactElement | null {
       <Banner
         tone="neutral"
         icon="swap-horizontal-outline"
-        message={translate('coach.milestoneChange.message')}
-        actionLabel={translate('coach.milestoneChange.action')}
+        message={getText('coach.milestoneChange.message')}
+        actionLabel={getText('coach.milestoneChange.action')}
         onAction={() => setIsSheetOpen(true)}
       />
       <Sheet
         isOpen={isSheetOpen}
-        title={translate('coach.milestoneChange.title')}
-        description={translate('coach.milestoneChange.description')}
+        title={getText('coach.milestoneChange.title')}
+        description={getText('coach.milestoneChange.description')}
         onClose={() => setIsSheetOpen(false)}
       >
         <RowGroup>

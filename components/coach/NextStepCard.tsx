@@ -9,7 +9,7 @@ import { useToday } from '@/context/ClockContext';
 import type { Milestone } from '@/domain/career/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectDoneStepDayWithoutWin, selectSteps } from '@/store/coach/coachSelectors';
 
 export function NextStepCard({ milestone }: { milestone: Milestone }): ReactElement {
@@ -17,13 +17,13 @@ export function NextStepCard({ milestone }: { milestone: Milestone }): ReactElem
   const today = useToday();
   const hasSteps = useAppSelector((state) => selectSteps(state).length > 0);
   const doneDay = useAppSelector((state) => selectDoneStepDayWithoutWin(state, today));
-  const label = translate(hasSteps ? 'coach.next.getNextStep' : 'coach.next.getFirstStep');
+  const label = getText(hasSteps ? 'coach.next.getNextStep' : 'coach.next.getFirstStep');
 
   if (doneDay === null) {
     return (
       <Card
         variant="featured"
-        leadIn={translate('coach.next.milestoneLeadIn')}
+        leadIn={getText('coach.next.milestoneLeadIn')}
         title={milestone.title}
       >
         <RequestStepButton label={label} />
@@ -31,15 +31,15 @@ export function NextStepCard({ milestone }: { milestone: Milestone }): ReactElem
     );
   }
   return (
-    <Card variant="featured" gap="xs" leadIn={translate('coach.next.doneLeadIn')}>
-      <AppText variant="bodyStrong">{translate('coach.next.doneMessage')}</AppText>
+    <Card variant="featured" gap="xs" leadIn={getText('coach.next.doneLeadIn')}>
+      <AppText variant="bodyStrong">{getText('coach.next.doneMessage')}</AppText>
       <HStack>
         <RequestStepButton flex label={label} />
         <Button
           flex
           variant="secondary"
           size="compact"
-          label={translate('tools.wins.add')}
+          label={getText('tools.wins.add')}
           onPress={() => navigation.navigate('WinEditor', { source: 'coach', date: doneDay })}
         />
       </HStack>

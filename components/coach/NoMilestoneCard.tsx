@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCurrentPlan } from '@/store/career/careerSelectors';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
@@ -17,11 +17,11 @@ export function NoMilestoneCard(): ReactElement {
 
   if (hasPlan) {
     return (
-      <Card variant="featured" leadIn={translate('coach.next.completeLeadIn')}>
-        <AppText variant="bodyStrong">{translate('coach.next.completeMessage')}</AppText>
+      <Card variant="featured" leadIn={getText('coach.next.completeLeadIn')}>
+        <AppText variant="bodyStrong">{getText('coach.next.completeMessage')}</AppText>
         <Button
           size="compact"
-          label={translate('coach.next.openCareer')}
+          label={getText('coach.next.openCareer')}
           onPress={() => navigation.navigate('Tabs', { screen: 'Career' })}
         />
       </Card>
@@ -30,13 +30,13 @@ export function NoMilestoneCard(): ReactElement {
   return (
     <Card
       variant="featured"
-      leadIn={translate('coach.next.noPlanLeadIn')}
-      title={translate('coach.next.noPlanTitle')}
+      leadIn={getText('coach.next.noPlanLeadIn')}
+      title={getText('coach.next.noPlanTitle')}
     >
-      <AppText variant="secondary">{translate('coach.next.noPlanMessage')}</AppText>
+      <AppText variant="secondary">{getText('coach.next.noPlanMessage')}</AppText>
       <Button
         size="compact"
-        label={translate('coach.next.buildPlan')}
+        label={getText('coach.next.buildPlan')}
         onPress={() => navigation.navigate('PlanDraft', { currentLevel, targetLevel })}
       />
     </Card>

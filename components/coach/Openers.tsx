@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { useToday } from '@/context/ClockContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectConversation } from '@/store/coach/coachSelectors';
 import { spacing } from '@/theme/spacing';
 
@@ -19,7 +19,7 @@ export function Openers({ onSelect }: { onSelect: (text: string) => void }): Rea
   const isStepNewest = useAppSelector(
     (state) => selectConversation(state, today)[0]?.type === 'activeStep',
   );
-  const texts = OPENER_TOPICS.map((topic) => translate(`coach.openers.${topic}`));
+  const texts = OPENER_TOPICS.map((topic) => getText(`coach.openers.${topic}`));
 
   if (isStepNewest && height < MIN_WINDOW_HEIGHT_WITH_STEP) return null;
   return (

@@ -8,7 +8,7 @@ import { HStack } from '@/components/HStack';
 import type { IconName } from '@/components/Icon';
 import type { AnsweredStep, FollowUpAnswer } from '@/domain/coach/stepLifecycle';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { Tone } from '@/theme/colors';
 
 const BADGE_BY_ANSWER: Record<FollowUpAnswer, { icon: IconName; tone: Tone }> = {
@@ -22,7 +22,7 @@ export function PastStepCard({ step }: { step: AnsweredStep }): ReactElement {
   return (
     <Card gap="xs">
       <HStack justify="space-between">
-        <Badge {...BADGE_BY_ANSWER[step.state]} label={translate(`coach.outcomes.${step.state}`)} />
+        <Badge {...BADGE_BY_ANSWER[step.state]} label={getText(`coach.outcomes.${step.state}`)} />
         <AppText variant="caption">{formatDuration(step.minutes)}</AppText>
       </HStack>
       <AppText selectable>{step.text}</AppText>

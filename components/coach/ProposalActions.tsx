@@ -7,7 +7,7 @@ import { VStack } from '@/components/VStack';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { declineProposal } from '@/store/coach/stepThunks';
 
 export function ProposalActions({ step }: { step: ActiveStep }): ReactElement {
@@ -22,15 +22,15 @@ export function ProposalActions({ step }: { step: ActiveStep }): ReactElement {
           variant="ghost"
           size="compact"
           icon="refresh-outline"
-          label={translate('coach.step.decline')}
+          label={getText('coach.step.decline')}
           onPress={() => dispatch(declineProposal(step.id))}
         />
         <Button
           variant="ghost"
           size="compact"
           icon="create-outline"
-          label={translate('common.edit')}
-          accessibilityLabel={translate('coach.step.editLabel')}
+          label={getText('common.edit')}
+          accessibilityLabel={getText('coach.step.editLabel')}
           onPress={() => navigation.navigate('StepEditor', { stepId: step.id })}
         />
       </HStack>

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { TextLink } from '@/components/TextLink';
 import type { Provenance } from '@/domain/coach/schemas';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { spacing } from '@/theme/spacing';
 
@@ -32,14 +32,14 @@ export function ProvenanceRow({ record }: ProvenanceRowProps): ReactElement {
     <HStack gap="xxs">
       <Icon name={PROVENANCE_ICONS[provenance]} size={13} color="textSecondary" />
       <AppText variant="caption" flex>
-        {translate(`coach.provenance.${provenance}`)}
+        {getText(`coach.provenance.${provenance}`)}
       </AppText>
-      {isReported && <AppText variant="caption">{translate('coach.report.reported')}</AppText>}
+      {isReported && <AppText variant="caption">{getText('coach.report.reported')}</AppText>}
       {provenance === 'ai' && !isReported && (
         <View style={styles.action}>
           <TextLink
-            label={translate('coach.report.action')}
-            accessibilityLabel={translate('coach.report.actionLabel')}
+            label={getText('coach.report.action')}
+            accessibilityLabel={getText('coach.report.actionLabel')}
             color="textSecondary"
             onPress={() => setIsSheetOpen(true)}
           />

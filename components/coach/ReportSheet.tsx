@@ -6,7 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { useToast } from '@/context/ToastContext';
 import { type ReplyReport, replyReportSchema } from '@/domain/coach/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { reportReply } from '@/store/coach/chatThunks';
 
 interface ReportSheetProps {
@@ -27,32 +27,32 @@ export function ReportSheet({
   const [reason, setReason] = useState<ReplyReport['reason'] | null>(null);
   const options = replyReportSchema.shape.reason.options.map((value) => ({
     value,
-    title: translate(`coach.report.reasons.${value}`),
+    title: getText(`coach.report.reasons.${value}`),
   }));
 
   function submitReport(): void {
     if (reason === null) return;
     dispatch(reportReply({ reportedRecordId, text, reason }));
     onClose();
-    showToast({ message: translate('coach.report.sent') });
+    showToast({ message: getText('coach.report.sent') });
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('coach.report.title')}
-      description={translate('coach.report.description')}
+      title={getText('coach.report.title')}
+      description={getText('coach.report.description')}
       onClose={onClose}
       footer={
         <Button
-          label={translate('coach.report.submit')}
+          label={getText('coach.report.submit')}
           isDisabled={reason === null}
           onPress={submitReport}
         />
       }
     >
       <ChoiceGroup
-        accessibilityLabel={translate('coach.report.reasonLabel')}
+        accessibilityLabel={getText('coach.report.reasonLabel')}
         options={options}
         value={reason}
         onChange={setReason}

@@ -10,7 +10,7 @@ import { useToast } from '@/context/ToastContext';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { formatDay, formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { scheduleStep } from '@/store/coach/stepThunks';
 
 interface ScheduleStepSheetProps {
@@ -28,26 +28,23 @@ export function ScheduleStepSheet({ step, isOpen, onClose }: ScheduleStepSheetPr
 
   // The suggested day of an older proposal can have passed.
   const day = chosenDay < today ? today : chosenDay;
-  const dayName = day === today ? translate('coach.schedule.today') : formatDay(day, 'weekday');
+  const dayName = day === today ? getText('coach.schedule.today') : formatDay(day, 'weekday');
 
   function confirmDay(): void {
     dispatch(scheduleStep(step.id, day));
     haptics.playSuccess();
     onClose();
-    showToast({ message: translate('coach.schedule.added', { day: dayName }) });
+    showToast({ message: getText('coach.schedule.added', { day: dayName }) });
   }
 
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('coach.schedule.title', { duration: formatDuration(step.minutes) })}
+      title={getText('coach.schedule.title', { duration: formatDuration(step.minutes) })}
       description={step.text}
       onClose={onClose}
       footer={
-        <Button
-          label={translate('coach.schedule.confirm', { day: dayName })}
-          onPress={confirmDay}
-        />
+        <Button label={getText('coach.schedule.confirm', { day: dayName })} onPress={confirmDay} />
       }
     >
       <DayPicker selectedDay={day} onSelectDay={setChosenDay} />

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useStepTask } from '@/hooks/coach/useStepTask';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function ScheduledStepActions({ step }: { step: ActiveStep }): ReactElement {
   const navigation = useAppNavigation();
@@ -17,12 +17,12 @@ export function ScheduledStepActions({ step }: { step: ActiveStep }): ReactEleme
         <Button
           variant="secondary"
           size="compact"
-          label={translate('coach.step.openTask')}
+          label={getText('coach.step.openTask')}
           onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         />
       )}
       <AppText variant="caption" align="center">
-        {translate(task?.done ? 'coach.step.tickedHint' : 'coach.step.followUpHint')}
+        {getText(task?.done ? 'coach.step.tickedHint' : 'coach.step.followUpHint')}
       </AppText>
     </>
   );

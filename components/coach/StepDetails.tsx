@@ -6,7 +6,7 @@ import { useToday } from '@/context/ClockContext';
 import type { ActiveStep } from '@/domain/coach/stepLifecycle';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDuration, formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecord } from '@/store/records/recordSelectors';
 
 export function StepDetails({ step }: { step: ActiveStep }): ReactElement {
@@ -18,7 +18,7 @@ export function StepDetails({ step }: { step: ActiveStep }): ReactElement {
   const hasSuggestedDay = step.state === 'proposed' && step.suggestedDay >= today;
   const timingLabels = [
     formatDuration(step.minutes),
-    step.deepWork && translate('coach.step.deepWork'),
+    step.deepWork && getText('coach.step.deepWork'),
     hasSuggestedDay && formatRelativeDay(step.suggestedDay, today),
   ];
 
@@ -29,13 +29,13 @@ export function StepDetails({ step }: { step: ActiveStep }): ReactElement {
       {milestone && (
         <IconText
           icon="flag-outline"
-          text={translate('coach.step.milestone', { title: milestone.title })}
+          text={getText('coach.step.milestone', { title: milestone.title })}
         />
       )}
       {embeddingTask && (
         <IconText
           icon="git-merge-outline"
-          text={translate('coach.step.embedded', { title: embeddingTask.title })}
+          text={getText('coach.step.embedded', { title: embeddingTask.title })}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { BURNOUT_FACTORS } from '@/domain/burnout/burnoutScore';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAnalysisAvailability } from '@/hooks/diary/useAnalysisAvailability';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Says where the sliders' values came from, and which of them the user still has to set. */
 export function ConfirmationIntroduction({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -17,33 +17,31 @@ export function ConfirmationIntroduction({ entry }: { entry: DiaryEntry }): Reac
   const availability = useAnalysisAvailability();
   const isAnalysed = entry.status === 'analysed';
   const missingFactorNames = BURNOUT_FACTORS.filter((factor) => entry[factor] === null).map(
-    (factor) => translate(`burnout.factors.${factor}.name`).toLowerCase(),
+    (factor) => getText(`burnout.factors.${factor}.name`).toLowerCase(),
   );
 
   return (
     <>
-      {isDemo && !isAnalysed && (
-        <Banner tone="neutral" message={translate('diary.analysis.demo')} />
-      )}
+      {isDemo && !isAnalysed && <Banner tone="neutral" message={getText('diary.analysis.demo')} />}
       {!isAnalysed && availability === 'lapsed' && (
         <Banner
           tone="neutral"
           icon="lock-closed-outline"
-          message={translate('diary.analysis.lapsed')}
-          actionLabel={translate('billing.seePlans')}
+          message={getText('diary.analysis.lapsed')}
+          actionLabel={getText('billing.seePlans')}
           onAction={() => navigation.navigate('Paywall')}
         />
       )}
       <VStack gap="xxs">
         <AppText role="heading" variant="cardTitle">
-          {translate('diary.confirmation.title')}
+          {getText('diary.confirmation.title')}
         </AppText>
         <AppText variant="secondary">
-          {translate(`diary.confirmation.${isAnalysed ? 'analysedHint' : 'manualHint'}`)}
+          {getText(`diary.confirmation.${isAnalysed ? 'analysedHint' : 'manualHint'}`)}
         </AppText>
         {isAnalysed && missingFactorNames.length > 0 && (
           <AppText variant="label" color="warning">
-            {translate('diary.confirmation.notMentioned', {
+            {getText('diary.confirmation.notMentioned', {
               factors: missingFactorNames.join(', '),
             })}
           </AppText>

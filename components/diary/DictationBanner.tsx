@@ -4,13 +4,13 @@ import { Banner } from '@/components/Banner';
 import { useServices } from '@/context/ServicesContext';
 import type { Dictation } from '@/hooks/diary/useDictation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Says why dictation ended or cannot start, and offers the fix. */
 export function DictationBanner({ dictation }: { dictation: Dictation }): ReactElement | null {
   const { links } = useServices();
   const { notice, downloadModel } = dictation;
-  const message = notice && translate(`diary.notices.${notice}`);
+  const message = notice && getText(`diary.notices.${notice}`);
   useAnnouncement(message);
   if (message === null) return null;
 
@@ -19,7 +19,7 @@ export function DictationBanner({ dictation }: { dictation: Dictation }): ReactE
       return (
         <Banner
           message={message}
-          actionLabel={translate('diary.notices.openSettings')}
+          actionLabel={getText('diary.notices.openSettings')}
           onAction={links.openSystemSettings}
         />
       );
@@ -28,7 +28,7 @@ export function DictationBanner({ dictation }: { dictation: Dictation }): ReactE
       return (
         <Banner
           message={message}
-          actionLabel={translate('diary.notices.download')}
+          actionLabel={getText('diary.notices.download')}
           onAction={downloadModel}
         />
       );
@@ -38,7 +38,7 @@ export function DictationBanner({ dictation }: { dictation: Dictation }): ReactE
         <Banner
           tone="neutral"
           message={message}
-          actionLabel={translate('common.retry')}
+          actionLabel={getText('common.retry')}
           onAction={downloadModel}
         />
       );

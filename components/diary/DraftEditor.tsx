@@ -12,7 +12,7 @@ import { useDiaryDraft } from '@/hooks/diary/useDiaryDraft';
 import type { Dictation } from '@/hooks/diary/useDictation';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { getValidationMessage } from '@/i18n/validationMessages';
 import { selectAiConsent } from '@/store/ai/aiSelectors';
 import { submitDiary } from '@/store/diary/diaryThunks';
@@ -28,9 +28,9 @@ interface DraftEditorProps {
 /** The keyboard covers the checklist, so the field's hint names the next open question. */
 function describeNextQuestion(answered: boolean[]): string {
   const question = DIARY_QUESTIONS[answered.indexOf(false)];
-  if (question === undefined) return translate('diary.draft.allAnswered');
-  return translate('diary.draft.nextQuestion', {
-    question: translate(`diary.questions.${question}`),
+  if (question === undefined) return getText('diary.draft.allAnswered');
+  return getText('diary.draft.nextQuestion', {
+    question: getText(`diary.questions.${question}`),
   });
 }
 
@@ -42,7 +42,7 @@ export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactEle
   const consent = useAppSelector(selectAiConsent);
   const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
   const [wasSubmitRefused, setWasSubmitRefused] = useState(false);
-  const emptyError = wasSubmitRefused ? translate('diary.draft.empty') : undefined;
+  const emptyError = wasSubmitRefused ? getText('diary.draft.empty') : undefined;
 
   function submitDraft(): void {
     const entryId = dispatch(submitDiary());
@@ -64,17 +64,17 @@ export function DraftEditor({ dictation, onRecord }: DraftEditorProps): ReactEle
             <Button
               variant="neutral"
               icon="mic-outline"
-              label={translate('diary.draft.record')}
+              label={getText('diary.draft.record')}
               onPress={onRecord}
             />
           )}
-          <Button flex label={translate('diary.draft.submit')} onPress={requestSubmit} />
+          <Button flex label={getText('diary.draft.submit')} onPress={requestSubmit} />
         </HStack>
       }
     >
       <TextField
-        label={translate('diary.draft.transcript')}
-        placeholder={translate('diary.draft.placeholder')}
+        label={getText('diary.draft.transcript')}
+        placeholder={getText('diary.draft.placeholder')}
         hint={describeNextQuestion(answered)}
         error={hasText ? getValidationMessage(transcriptSchema, draft.transcript) : emptyError}
         value={draft.transcript}

@@ -8,7 +8,7 @@ import { useToday } from '@/context/ClockContext';
 import type { Dictation } from '@/hooks/diary/useDictation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectDiaryDraft } from '@/store/diary/diarySelectors';
 import { discardDiaryDraft } from '@/store/diary/diarySlice';
 import { updateDiaryDraft } from '@/store/diary/draftThunks';
@@ -32,12 +32,12 @@ export function DraftLayout({ dictation, footer, children }: DraftLayoutProps): 
   return (
     <Screen
       leading="close"
-      title={translate('diary.title')}
+      title={getText('diary.title')}
       subtitle={formatDay(date, 'long')}
       actions={
         canDiscard && (
           <DeleteButton
-            accessibilityLabel={translate('diary.draft.discard')}
+            accessibilityLabel={getText('diary.draft.discard')}
             onPress={() => setIsDiscardDialogOpen(true)}
           />
         )
@@ -49,17 +49,17 @@ export function DraftLayout({ dictation, footer, children }: DraftLayoutProps): 
         <Banner
           tone="neutral"
           icon="calendar-outline"
-          message={translate('diary.draft.earlierDay', { day: formatDay(date, 'long') })}
-          actionLabel={translate('diary.draft.moveToToday')}
+          message={getText('diary.draft.earlierDay', { day: formatDay(date, 'long') })}
+          actionLabel={getText('diary.draft.moveToToday')}
           onAction={() => dispatch(updateDiaryDraft({ date: today }))}
         />
       )}
       {children}
       <ConfirmDialog
         isOpen={isDiscardDialogOpen}
-        title={translate('diary.draft.discardTitle')}
-        message={translate('diary.draft.discardMessage')}
-        confirmLabel={translate('common.discard.confirm')}
+        title={getText('diary.draft.discardTitle')}
+        message={getText('diary.draft.discardMessage')}
+        confirmLabel={getText('common.discard.confirm')}
         isDestructive
         onClose={() => setIsDiscardDialogOpen(false)}
         onConfirm={() => dispatch(discardDiaryDraft())}

@@ -5,7 +5,7 @@ import { HStack } from '@/components/HStack';
 import { VStack } from '@/components/VStack';
 import { useDiaryDraft } from '@/hooks/diary/useDiaryDraft';
 import type { Dictation } from '@/hooks/diary/useDictation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { DraftLayout } from './DraftLayout';
 import { LiveTranscript } from './LiveTranscript';
@@ -44,8 +44,8 @@ export function DraftRecorder({ dictation, onEdit }: DraftRecorderProps): ReactE
             <Button
               variant="neutral"
               size="compact"
-              label={translate(`diary.recorder.${canReview ? 'review' : 'type'}`)}
-              accessibilityLabel={canReview ? undefined : translate('diary.recorder.typeInstead')}
+              label={getText(`diary.recorder.${canReview ? 'review' : 'type'}`)}
+              accessibilityLabel={canReview ? undefined : getText('diary.recorder.typeInstead')}
               onPress={switchToEditor}
             />
           </VStack>

@@ -13,7 +13,7 @@ import { useAnalysisAvailability } from '@/hooks/diary/useAnalysisAvailability';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { confirmDiary, requestDiaryAnalysis } from '@/store/diary/diaryThunks';
 import { selectRecordsOnDay } from '@/store/records/recordSelectors';
 
@@ -53,11 +53,11 @@ export function EntryConfirmation({ entry }: { entry: DiaryEntry }): ReactElemen
             <Button
               variant="ghost"
               size="compact"
-              label={translate('diary.analysis.request')}
+              label={getText('diary.analysis.request')}
               onPress={() => dispatch(requestDiaryAnalysis(entry.id))}
             />
           )}
-          <Button label={translate('diary.confirmation.confirm')} onPress={confirmEntry} />
+          <Button label={getText('diary.confirmation.confirm')} onPress={confirmEntry} />
         </>
       }
     >
@@ -71,7 +71,7 @@ export function EntryConfirmation({ entry }: { entry: DiaryEntry }): ReactElemen
       <FormTextField
         control={control}
         name="progress"
-        label={translate('diary.entry.progress')}
+        label={getText('diary.entry.progress')}
         multiline
         minLines={2}
       />

@@ -12,7 +12,7 @@ import { pickChangedFields } from '@/domain/forms/pickChangedFields';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { editDiaryEntry } from '@/store/diary/diaryThunks';
 
 export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -34,10 +34,10 @@ export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
   return (
     <Screen
       leading="close"
-      title={translate('diary.entry.edit')}
+      title={getText('diary.entry.edit')}
       footer={
         <Button
-          label={translate('common.save')}
+          label={getText('common.save')}
 
           onPress={saveEntry}
         />
@@ -46,7 +46,7 @@ export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
       <FormTextField
         control={control}
         name="transcript"
-        label={translate('diary.draft.transcript')}
+        label={getText('diary.draft.transcript')}
         multiline
         minLines={7}
         maxLines={10}
@@ -63,13 +63,13 @@ export function EntryEditForm({ entry }: { entry: DiaryEntry }): ReactElement {
           <FormTextField
             control={control}
             name="progress"
-            label={translate('diary.entry.progress')}
+            label={getText('diary.entry.progress')}
             multiline
           />
           <FormTextField
             control={control}
             name="summary"
-            label={translate('diary.entry.summary')}
+            label={getText('diary.entry.summary')}
             multiline
           />
         </>

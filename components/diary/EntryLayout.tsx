@@ -9,7 +9,7 @@ import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { TranscriptCard } from './TranscriptCard';
 
@@ -33,27 +33,24 @@ export function EntryLayout({ entry, footer, onDelete, children }: EntryLayoutPr
     deleteWithUndo({
       collection: 'diaryEntries',
       id: entry.id,
-      message: translate(`diary.entry.${hasCreatedWins ? 'deletedKeepingWins' : 'deleted'}`),
+      message: getText(`diary.entry.${hasCreatedWins ? 'deletedKeepingWins' : 'deleted'}`),
     });
   }
 
   return (
     <Screen
       leading="back"
-      title={translate('diary.title')}
+      title={getText('diary.title')}
       subtitle={`${formatDay(entry.date, 'weekday')}, ${formatDay(entry.date, 'withYear')}`}
       actions={
         <>
           <IconButton
             icon="create-outline"
             variant="filled"
-            accessibilityLabel={translate('diary.entry.edit')}
+            accessibilityLabel={getText('diary.entry.edit')}
             onPress={() => navigation.navigate('DiaryEditor', { entryId: entry.id })}
           />
-          <DeleteButton
-            accessibilityLabel={translate('diary.entry.delete')}
-            onPress={deleteEntry}
-          />
+          <DeleteButton accessibilityLabel={getText('diary.entry.delete')} onPress={deleteEntry} />
         </>
       }
       footer={footer}

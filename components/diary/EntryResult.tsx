@@ -11,7 +11,7 @@ import { useToday } from '@/context/ClockContext';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { addDays } from '@/domain/time/days';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { EntryLayout } from './EntryLayout';
 import { EntryWinRows } from './EntryWinRows';
@@ -26,17 +26,17 @@ export function EntryResult({ entry }: { entry: DiaryEntry }): ReactElement {
       <DayScoreCard day={entry.date} />
       {!entry.isCrisisDetected && <HighScoreNotice day={entry.date} />}
       <EntryWinRows entry={entry} />
-      <Card leadIn={translate('diary.entry.progress')} gap="xs">
+      <Card leadIn={getText('diary.entry.progress')} gap="xs">
         <AppText color={entry.progress ? 'textPrimary' : 'textSecondary'}>
-          {entry.progress || translate('diary.entry.noProgress')}
+          {entry.progress || getText('diary.entry.noProgress')}
         </AppText>
       </Card>
       {entry.date === today && (
         <RowGroup>
           <Row
             icon="list-outline"
-            title={translate('diary.entry.planTomorrow')}
-            subtitle={translate('diary.entry.planTomorrowHint')}
+            title={getText('diary.entry.planTomorrow')}
+            subtitle={getText('diary.entry.planTomorrowHint')}
             onPress={() => navigation.navigate('TaskEditor', { day: addDays(today, 1) })}
           />
         </RowGroup>

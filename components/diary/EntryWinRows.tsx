@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectEntryWins } from '@/store/diary/diarySelectors';
 import { selectRecords } from '@/store/records/recordSelectors';
 
@@ -19,13 +19,13 @@ export function EntryWinRows({ entry }: { entry: DiaryEntry }): ReactElement {
 
   if (wins.length === 0) {
     return (
-      <Card leadIn={translate('diary.entry.wins')} gap="xs">
-        <AppText color="textSecondary">{translate('diary.entry.noWins')}</AppText>
+      <Card leadIn={getText('diary.entry.wins')} gap="xs">
+        <AppText color="textSecondary">{getText('diary.entry.noWins')}</AppText>
       </Card>
     );
   }
   return (
-    <RowGroup title={translate('diary.entry.wins')}>
+    <RowGroup title={getText('diary.entry.wins')}>
       {wins.map((win) => (
         <Row
           key={win.id}

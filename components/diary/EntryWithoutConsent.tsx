@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { setWellbeingConsent } from '@/store/profile/profileThunks';
 
 import { EntryLayout } from './EntryLayout';
@@ -17,9 +17,9 @@ export function EntryWithoutConsent({ entry }: { entry: DiaryEntry }): ReactElem
       <Banner
         tone="neutral"
         icon="pulse-outline"
-        title={translate('privacy.consents.wellbeing.grantTitle')}
-        message={translate('onboarding.wellbeing.consentDetail')}
-        actionLabel={translate('onboarding.wellbeing.consent')}
+        title={getText('privacy.consents.wellbeing.grantTitle')}
+        message={getText('onboarding.wellbeing.consentDetail')}
+        actionLabel={getText('onboarding.wellbeing.consent')}
         onAction={() => dispatch(setWellbeingConsent(true))}
       />
     </EntryLayout>

@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 const MIN_HEIGHT = 88;
@@ -30,7 +30,7 @@ export function LiveTranscript({ transcript, isRecording }: LiveTranscriptProps)
       >
         {transcript.trim() === '' ? (
           <AppText color="textSecondary">
-            {translate(`diary.recorder.${isRecording ? 'listening' : 'idleHint'}`)}
+            {getText(`diary.recorder.${isRecording ? 'listening' : 'idleHint'}`)}
           </AppText>
         ) : (
           <AppText>{transcript}</AppText>

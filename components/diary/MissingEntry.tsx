@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function MissingEntry(): ReactElement {
   return (
-    <Screen leading="back" title={translate('diary.title')}>
+    <Screen leading="back" title={getText('diary.title')}>
       <EmptyState
         icon="document-outline"
-        title={translate('diary.entry.missingTitle')}
-        message={translate('diary.entry.missingMessage')}
+        title={getText('diary.entry.missingTitle')}
+        message={getText('diary.entry.missingMessage')}
       />
     </Screen>
   );

@@ -6,14 +6,14 @@ import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { type AiRequestStatusName, selectAiRequestStatus } from '@/store/ai/aiSelectors';
 
 function describeStatus(entry: DiaryEntry, requestStatus: AiRequestStatusName | null): string {
-  if (entry.status === 'analysed') return translate('diary.home.analysed');
-  if (requestStatus === null) return translate('diary.home.needsInputs');
-  if (requestStatus === 'in_progress') return translate('ai.progress.analyseDiary');
-  return translate(`ai.status.${requestStatus}.title`);
+  if (entry.status === 'analysed') return getText('diary.home.analysed');
+  if (requestStatus === null) return getText('diary.home.needsInputs');
+  if (requestStatus === 'in_progress') return getText('ai.progress.analyseDiary');
+  return getText(`ai.status.${requestStatus}.title`);
 }
 
 export function PendingDiaryPrompt({ entry }: { entry: DiaryEntry }): ReactElement {
@@ -27,7 +27,7 @@ export function PendingDiaryPrompt({ entry }: { entry: DiaryEntry }): ReactEleme
   return (
     <PromptCard
       icon={requestStatus === null ? 'options-outline' : 'time-outline'}
-      title={translate('diary.home.entryTitle', { day: formatRelativeDay(entry.date, today) })}
+      title={getText('diary.home.entryTitle', { day: formatRelativeDay(entry.date, today) })}
       message={describeStatus(entry, requestStatus)}
       onPress={() => navigation.navigate('DiaryEntry', { entryId: entry.id })}
     />

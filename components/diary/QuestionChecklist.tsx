@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Checkbox } from '@/components/Checkbox';
 import { DIARY_QUESTIONS, type DiaryQuestion } from '@/domain/diary/diaryDraft';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 interface QuestionChecklistProps {
@@ -18,7 +18,7 @@ export function QuestionChecklist({ answered, onChange }: QuestionChecklistProps
       {DIARY_QUESTIONS.map((question, index) => (
         <Checkbox
           key={question}
-          label={translate(`diary.questions.${question}`)}
+          label={getText(`diary.questions.${question}`)}
           isChecked={answered[index] === true}
           onChange={(isChecked) => onChange(question, isChecked)}
         />

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import type { DiaryEntry } from '@/domain/diary/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { cancelDiaryAnalysis } from '@/store/diary/diaryThunks';
 
 import { EntryLayout } from './EntryLayout';
@@ -24,11 +24,11 @@ export function QueuedEntry({ entry }: { entry: DiaryEntry }): ReactElement {
         onEdit={() => navigation.navigate('DiaryEditor', { entryId: entry.id })}
       />
       <AppText variant="secondary" align="center">
-        {translate('diary.analysis.waitHint')}
+        {getText('diary.analysis.waitHint')}
       </AppText>
       <Button
         variant="neutral"
-        label={translate('diary.analysis.fillInMyself')}
+        label={getText('diary.analysis.fillInMyself')}
         onPress={() => dispatch(cancelDiaryAnalysis(entry.id))}
       />
     </EntryLayout>

@@ -11,7 +11,7 @@ import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecentDiaryEntries } from '@/store/diary/diarySelectors';
 
 const MAX_ENTRY_COUNT = 5;
@@ -28,9 +28,9 @@ export function RecentEntries(): ReactElement | null {
   return (
     <VStack gap="xs">
       <SectionHeader
-        title={translate('diary.home.recent')}
-        actionLabel={translate('diary.home.seeAll')}
-        actionAccessibilityLabel={translate('diary.home.seeAllLabel')}
+        title={getText('diary.home.recent')}
+        actionLabel={getText('diary.home.seeAll')}
+        actionAccessibilityLabel={getText('diary.home.seeAllLabel')}
         onAction={() => navigation.navigate('Notes')}
       />
       {confirmedEntries.slice(0, MAX_ENTRY_COUNT).map(({ id, date, summary, transcript }) => (

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { opacities, radii, spacing } from '@/theme/spacing';
 
@@ -20,14 +20,14 @@ export function RecordButton({ action, onPress }: RecordButtonProps): ReactEleme
   return (
     <Pressable
       role="button"
-      aria-label={translate(`diary.recorder.${action}`)}
+      aria-label={getText(`diary.recorder.${action}`)}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <View style={[styles.circle, isRecording && styles.recording]}>
         <Icon name={isRecording ? 'stop' : 'mic'} size={32} color="onAccent" />
       </View>
-      <AppText variant="label">{translate(`diary.recorder.${action}Short`)}</AppText>
+      <AppText variant="label">{getText(`diary.recorder.${action}Short`)}</AppText>
     </Pressable>
   );
 }

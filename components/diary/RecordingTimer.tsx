@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { Icon } from '@/components/Icon';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -26,7 +26,7 @@ export function RecordingTimer({
       justify="center"
       accessible
       role="timer"
-      aria-label={translate('diary.recorder.elapsed', { time })}
+      aria-label={getText('diary.recorder.elapsed', { time })}
     >
       <Icon name="ellipse" size={10} color={isRecording ? 'danger' : 'disabled'} />
       <AppText

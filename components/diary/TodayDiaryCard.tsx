@@ -7,7 +7,7 @@ import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectTodayDiaryStatus } from '@/store/diary/diarySelectors';
 
 export function TodayDiaryCard(): ReactElement {
@@ -19,16 +19,16 @@ export function TodayDiaryCard(): ReactElement {
   return (
     <Card
       gap="xs"
-      leadIn={translate('diary.home.today')}
-      title={translate(`diary.home.${status}.title`)}
+      leadIn={getText('diary.home.today')}
+      title={getText(`diary.home.${status}.title`)}
     >
       {!isShortWindow && (
-        <AppText variant="secondary">{translate(`diary.home.${status}.hint`)}</AppText>
+        <AppText variant="secondary">{getText(`diary.home.${status}.hint`)}</AppText>
       )}
       <Button
         icon="mic-outline"
         variant={status === 'recorded' ? 'secondary' : 'primary'}
-        label={translate(`diary.home.${status}.action`)}
+        label={getText(`diary.home.${status}.action`)}
         onPress={() => navigation.navigate('Diary')}
       />
     </Card>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { TextLink } from '@/components/TextLink';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** A transcript of up to this many characters is always shown whole. */
 const MAX_UNCOLLAPSED_LENGTH = 500;
@@ -14,7 +14,7 @@ export function TranscriptCard({ transcript }: { transcript: string }): ReactEle
   const isCollapsible = transcript.length > MAX_UNCOLLAPSED_LENGTH;
 
   return (
-    <Card leadIn={translate('diary.entry.transcript')} gap="xs">
+    <Card leadIn={getText('diary.entry.transcript')} gap="xs">
       <AppText
         color="textSecondary"
         numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
@@ -23,7 +23,7 @@ export function TranscriptCard({ transcript }: { transcript: string }): ReactEle
       </AppText>
       {isCollapsible && (
         <TextLink
-          label={translate(`diary.entry.${isExpanded ? 'showLess' : 'showAll'}`)}
+          label={getText(`diary.entry.${isExpanded ? 'showLess' : 'showAll'}`)}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

@@ -11,7 +11,7 @@ import { MAX_DIARY_WIN_COUNT } from '@/domain/ai/contracts';
 import type { DiaryConfirmation } from '@/domain/diary/diaryForms';
 import { toggleItem } from '@/domain/forms/toggleItem';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 
 /** The wins to confirm. Each suggested skill is a chip that the user can switch off. */
@@ -22,30 +22,30 @@ export function WinFields({ control }: { control: Control<DiaryConfirmation> }):
   return (
     <VStack>
       <SectionHeader
-        title={translate('diary.entry.wins')}
+        title={getText('diary.entry.wins')}
         actionLabel={
-          fields.length < MAX_DIARY_WIN_COUNT ? translate('diary.confirmation.addWin') : undefined
+          fields.length < MAX_DIARY_WIN_COUNT ? getText('diary.confirmation.addWin') : undefined
         }
         actionIcon="add"
         onAction={() => append({ text: '', skillGapIds: [] })}
       />
       {fields.length === 0 && (
-        <AppText variant="secondary">{translate('diary.confirmation.noWins')}</AppText>
+        <AppText variant="secondary">{getText('diary.confirmation.noWins')}</AppText>
       )}
       {fields.map(({ id: fieldId, skillGapIds: suggestedIds }, index) => (
         <VStack key={fieldId} gap="xs">
           <FormTextField
             control={control}
             name={`wins.${index}.text`}
-            label={translate('diary.confirmation.win', { number: index + 1 })}
-            placeholder={translate('diary.confirmation.winPlaceholder')}
+            label={getText('diary.confirmation.win', { number: index + 1 })}
+            placeholder={getText('diary.confirmation.winPlaceholder')}
             multiline
             minLines={2}
             trailing={
               <IconButton
                 icon="close"
                 color="textSecondary"
-                accessibilityLabel={translate('diary.confirmation.removeWin', {
+                accessibilityLabel={getText('diary.confirmation.removeWin', {
                   number: index + 1,
                 })}
                 onPress={() => remove(index)}
@@ -58,7 +58,7 @@ export function WinFields({ control }: { control: Control<DiaryConfirmation> }):
               name={`wins.${index}.skillGapIds`}
               render={({ field }) => (
                 <ChipGroup
-                  label={translate('diary.confirmation.skills', { number: index + 1 })}
+                  label={getText('diary.confirmation.skills', { number: index + 1 })}
                   isLabelHidden
                   options={skillGaps
                     .filter(({ id }) => suggestedIds.includes(id))

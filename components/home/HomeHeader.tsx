@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { profileSchema } from '@/domain/profile/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 import { saveProfile } from '@/store/profile/profileThunks';
 import { spacing } from '@/theme/spacing';
@@ -18,14 +18,14 @@ export function HomeHeader(): ReactElement {
   const currentMode = useAppSelector((state) => selectProfile(state).mode);
   const modeOptions = profileSchema.shape.mode.options.map((mode) => ({
     value: mode,
-    label: translate(`home.mode.${mode}`),
+    label: getText(`home.mode.${mode}`),
   }));
 
   return (
     <HStack style={styles.header}>
       <View style={styles.modeSwitch}>
         <SegmentedControl
-          accessibilityLabel={translate('home.mode.label')}
+          accessibilityLabel={getText('home.mode.label')}
           options={modeOptions}
           value={currentMode}
           onChange={(mode) => dispatch(saveProfile({ mode }))}
@@ -34,13 +34,13 @@ export function HomeHeader(): ReactElement {
       <IconButton
         variant="filled"
         icon="albums-outline"
-        accessibilityLabel={translate('home.notes')}
+        accessibilityLabel={getText('home.notes')}
         onPress={() => navigation.navigate('Notes')}
       />
       <IconButton
         variant="filled"
         icon="settings-outline"
-        accessibilityLabel={translate('home.settings')}
+        accessibilityLabel={getText('home.settings')}
         onPress={() => navigation.navigate('Settings')}
       />
     </HStack>

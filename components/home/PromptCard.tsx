@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { VStack } from '@/components/VStack';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { opacities, radii, spacing } from '@/theme/spacing';
 
@@ -72,7 +72,7 @@ export function PromptCard({
         <IconButton
           icon="close"
           color="textSecondary"
-          accessibilityLabel={translate('home.dismissPrompt', { title })}
+          accessibilityLabel={getText('home.dismissPrompt', { title })}
           onPress={onDismiss}
         />
       )}

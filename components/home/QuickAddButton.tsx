@@ -6,7 +6,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { opacities, radii, spacing } from '@/theme/spacing';
 
@@ -28,7 +28,7 @@ export function QuickAddButton(): ReactElement {
     <>
       <Pressable
         role="button"
-        aria-label={translate('home.quickAdd.open')}
+        aria-label={getText('home.quickAdd.open')}
         onPress={() => setIsSheetOpen(true)}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
@@ -36,7 +36,7 @@ export function QuickAddButton(): ReactElement {
       </Pressable>
       <Sheet
         isOpen={isSheetOpen}
-        title={translate('home.quickAdd.title')}
+        title={getText('home.quickAdd.title')}
         onClose={() => setIsSheetOpen(false)}
       >
         <RowGroup>
@@ -44,8 +44,8 @@ export function QuickAddButton(): ReactElement {
             <Row
               key={key}
               icon={icon}
-              title={translate(`home.quickAdd.${key}`)}
-              subtitle={translate(`home.quickAdd.${key}Hint`)}
+              title={getText(`home.quickAdd.${key}`)}
+              subtitle={getText(`home.quickAdd.${key}Hint`)}
               onPress={() => {
                 setIsSheetOpen(false);
                 navigation.navigate(routeName);

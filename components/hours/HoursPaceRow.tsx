@@ -5,7 +5,7 @@ import { formatPaceStatus } from '@/components/hours/formatPaceStatus';
 import { useToday } from '@/context/ClockContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectHoursProgress } from '@/store/hours/hoursSelectors';
 
 export function HoursPaceRow(): ReactElement {
@@ -16,8 +16,8 @@ export function HoursPaceRow(): ReactElement {
   return (
     <Row
       icon="speedometer-outline"
-      title={translate('hours.title')}
-      subtitle={progress ? formatPaceStatus(progress.pace) : translate('hours.description')}
+      title={getText('hours.title')}
+      subtitle={progress ? formatPaceStatus(progress.pace) : getText('hours.description')}
       onPress={() => navigation.navigate('HoursPace')}
     />
   );

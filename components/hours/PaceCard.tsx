@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { VStack } from '@/components/VStack';
 import { formatPaceStatus } from '@/components/hours/formatPaceStatus';
 import { formatDay, formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { HoursProgress } from '@/store/hours/hoursSelectors';
 
 export function PaceCard({ target, pace }: Pick<HoursProgress, 'target' | 'pace'>): ReactElement {
@@ -18,8 +18,8 @@ export function PaceCard({ target, pace }: Pick<HoursProgress, 'target' | 'pace'
       <VStack gap="none">
         <AppText variant="caption">
           {pace.averageWeeklyHours === null
-            ? translate('hours.notStarted')
-            : translate('hours.asOf', { day: formatDay(pace.lastRecordedDay) })}
+            ? getText('hours.notStarted')
+            : getText('hours.asOf', { day: formatDay(pace.lastRecordedDay) })}
         </AppText>
         <AppText role="heading" variant="hero" color={color}>
           {formatPaceStatus(pace)}
@@ -33,14 +33,14 @@ export function PaceCard({ target, pace }: Pick<HoursProgress, 'target' | 'pace'
       />
       <HStack justify="space-between" wrap>
         <AppText variant="label">
-          {translate('hours.progress', {
+          {getText('hours.progress', {
             billed: formatNumber(pace.billedHours),
             target: formatNumber(target.annualHours),
           })}
         </AppText>
         {pace.remainingHours > 0 && (
           <AppText variant="secondary">
-            {translate('hours.remaining', { hours: formatNumber(pace.remainingHours) })}
+            {getText('hours.remaining', { hours: formatNumber(pace.remainingHours) })}
           </AppText>
         )}
       </HStack>

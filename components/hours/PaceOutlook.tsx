@@ -4,20 +4,20 @@ import { HStack } from '@/components/HStack';
 import { StatTile } from '@/components/StatTile';
 import type { HoursPace } from '@/domain/hours/hoursPace';
 import { formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { HoursProgress } from '@/store/hours/hoursSelectors';
 
 function formatDayCount(dayCount: number): string {
-  return translate('hours.dayCount', { count: dayCount, days: formatNumber(dayCount) });
+  return getText('hours.dayCount', { count: dayCount, days: formatNumber(dayCount) });
 }
 
 function describeWeeklyHours({
   requiredWeeklyHours,
   averageWeeklyHours,
 }: HoursPace): string | undefined {
-  if (requiredWeeklyHours === null) return translate('hours.noWorkdaysLeft');
+  if (requiredWeeklyHours === null) return getText('hours.noWorkdaysLeft');
   if (averageWeeklyHours === null) return undefined;
-  return translate('hours.average', { hours: formatNumber(averageWeeklyHours) });
+  return getText('hours.average', { hours: formatNumber(averageWeeklyHours) });
 }
 
 export function PaceOutlook({
@@ -30,21 +30,21 @@ export function PaceOutlook({
   return (
     <HStack gap="sm" align="stretch">
       <StatTile
-        label={translate(
+        label={getText(
           requiredWeeklyHours === null ? 'hours.requiredTotal' : 'hours.requiredWeekly',
         )}
-        value={translate('hours.amount', {
+        value={getText('hours.amount', {
           hours: formatNumber(requiredWeeklyHours ?? remainingHours),
         })}
         caption={describeWeeklyHours(pace)}
       />
       <StatTile
-        label={translate('hours.affordable')}
+        label={getText('hours.affordable')}
         value={formatDayCount(affordableDayCount)}
         caption={
           plannedLeaveDays > 0
-            ? translate('hours.beyondLeave', { days: formatDayCount(plannedLeaveDays) })
-            : translate('hours.atCurrentPace')
+            ? getText('hours.beyondLeave', { days: formatDayCount(plannedLeaveDays) })
+            : getText('hours.atCurrentPace')
         }
       />
     </HStack>

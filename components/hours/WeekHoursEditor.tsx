@@ -12,11 +12,11 @@ import { weeklyHoursSchema } from '@/domain/hours/schemas';
 import { createHoursTextSchema } from '@/hooks/hours/hoursTextSchema';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { saveWeeklyHours } from '@/store/hours/hoursThunks';
 
 const weekFormSchema = z.object({
-  hours: createHoursTextSchema(translate('hours.invalidHours')).pipe(weeklyHoursSchema.nullable()),
+  hours: createHoursTextSchema(getText('hours.invalidHours')).pipe(weeklyHoursSchema.nullable()),
 });
 
 interface WeekHoursEditorProps {
@@ -42,13 +42,13 @@ export function WeekHoursEditor({ week, onClose }: WeekHoursEditorProps): ReactE
       title={formatWeek(week.weekStart)}
       hasUnsavedChanges={isDirty}
       onClose={onClose}
-      footer={<Button label={translate('common.save')} onPress={submitHours} />}
+      footer={<Button label={getText('common.save')} onPress={submitHours} />}
     >
       <FormTextField
         control={control}
         name="hours"
-        label={translate('hours.weekLabel')}
-        hint={translate(week.hours === null ? 'hours.weekHint' : 'hours.clearWeekHint')}
+        label={getText('hours.weekLabel')}
+        hint={getText(week.hours === null ? 'hours.weekHint' : 'hours.clearWeekHint')}
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
         autoFocus

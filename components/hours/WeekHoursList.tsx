@@ -10,15 +10,15 @@ import { useToday } from '@/context/ClockContext';
 import type { BillingWeek } from '@/domain/hours/billingYear';
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '@/domain/time/days';
 import { formatDay, formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { HoursProgress } from '@/store/hours/hoursSelectors';
 
 const COLLAPSED_WEEK_COUNT = 6;
 
 function getRelativeWeekName(weekStart: string, today: string): string | null {
   const dayOffset = countDaysBetween(weekStart, getWeekStart(today));
-  if (dayOffset === 0) return translate('hours.thisWeek');
-  return dayOffset === DAYS_PER_WEEK ? translate('hours.lastWeek') : null;
+  if (dayOffset === 0) return getText('hours.thisWeek');
+  return dayOffset === DAYS_PER_WEEK ? getText('hours.lastWeek') : null;
 }
 
 export function WeekHoursList({
@@ -30,7 +30,7 @@ export function WeekHoursList({
   const [selectedWeek, setSelectedWeek] = useState<BillingWeek | null>(null);
   const visibleWeeks = weeks.slice(isExpanded ? 0 : -COLLAPSED_WEEK_COUNT).reverse();
   const hasHiddenWeeks = visibleWeeks.length < weeks.length;
-  const openingNote = translate('hours.openingTotal', {
+  const openingNote = getText('hours.openingTotal', {
     hours: formatNumber(target.openingHours),
     day: formatDay(addDays(target.openingDay, -1), 'withYear'),
   });
@@ -38,7 +38,7 @@ export function WeekHoursList({
   return (
     <>
       <RowGroup
-        title={translate('hours.weeksSection')}
+        title={getText('hours.weeksSection')}
         footnote={target.openingHours > 0 && !hasHiddenWeeks ? openingNote : undefined}
       >
         {visibleWeeks.map((week) => {
@@ -51,12 +51,12 @@ export function WeekHoursList({
               value={
                 week.hours === null
                   ? undefined
-                  : translate('hours.amount', { hours: formatNumber(week.hours) })
+                  : getText('hours.amount', { hours: formatNumber(week.hours) })
               }
               trailing={
                 week.hours === null && (
                   <AppText variant="label" color="accent">
-                    {translate('common.add')}
+                    {getText('common.add')}
                   </AppText>
                 )
               }
@@ -66,7 +66,7 @@ export function WeekHoursList({
         })}
         {hasHiddenWeeks && (
           <TextLink
-            label={translate('hours.showAllWeeks', { count: weeks.length })}
+            label={getText('hours.showAllWeeks', { count: weeks.length })}
             isCentered
             onPress={() => setIsExpanded(true)}
           />

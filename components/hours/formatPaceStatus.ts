@@ -1,7 +1,7 @@
 import type { HoursPace } from '@/domain/hours/hoursPace';
 import { formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function formatPaceStatus({ status, differenceHours }: HoursPace): string {
-  return translate(`hours.status.${status}`, { hours: formatNumber(Math.abs(differenceHours)) });
+  return getText(`hours.status.${status}`, { hours: formatNumber(Math.abs(differenceHours)) });
 }

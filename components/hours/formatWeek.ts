@@ -1,9 +1,9 @@
 import { getWeekEnd } from '@/domain/hours/billingYear';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function formatWeek(weekStart: string): string {
-  return translate('hours.range', {
+  return getText('hours.range', {
     firstDay: formatDay(weekStart, 'short'),
     lastDay: formatDay(getWeekEnd(weekStart), 'short'),
   });

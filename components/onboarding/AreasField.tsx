@@ -12,7 +12,7 @@ import { addArea } from '@/domain/onboarding/areas';
 import type { Profession } from '@/domain/profile/schemas';
 import { KNOWN_AREAS, type ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface AreaGroup {
   name: 'practice' | 'function' | 'industry' | 'custom';
@@ -53,7 +53,7 @@ export function AreasField({ form }: { form: ProfileForm }): ReactElement {
       {listAreaGroups(profession, areas.value).map((group) => (
         <ChipGroup
           key={group.name}
-          label={translate(`onboarding.areas.groups.${group.name}`)}
+          label={getText(`onboarding.areas.groups.${group.name}`)}
           isLabelHidden={group.name === 'practice'}
           options={group.areas.map((area) => ({ value: area, label: area }))}
           selected={areas.value}
@@ -61,7 +61,7 @@ export function AreasField({ form }: { form: ProfileForm }): ReactElement {
         />
       ))}
       <TextField
-        label={translate('onboarding.areas.typedLabel')}
+        label={getText('onboarding.areas.typedLabel')}
         returnKeyType="done"
         value={typedArea.value}
         error={typedArea.error}
@@ -71,7 +71,7 @@ export function AreasField({ form }: { form: ProfileForm }): ReactElement {
           <IconButton
             icon="add"
             color="accent"
-            accessibilityLabel={translate('onboarding.areas.add')}
+            accessibilityLabel={getText('onboarding.areas.add')}
             isDisabled={typedArea.value.trim() === ''}
             onPress={addTypedArea}
           />

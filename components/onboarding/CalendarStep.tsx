@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const FACTS = [
   { name: 'capacity', icon: 'calendar-outline' },
@@ -13,13 +13,13 @@ const FACTS = [
 /** It has no Allow or Skip button, because Apple rejects both before a permission prompt. */
 export function CalendarStep(): ReactElement {
   return (
-    <RowGroup footnote={translate('onboarding.calendar.footnote')}>
+    <RowGroup footnote={getText('onboarding.calendar.footnote')}>
       {FACTS.map(({ name, icon }) => (
         <Row
           key={name}
           icon={icon}
-          title={translate(`onboarding.calendar.${name}.title`)}
-          subtitle={translate(`onboarding.calendar.${name}.description`)}
+          title={getText(`onboarding.calendar.${name}.title`)}
+          subtitle={getText(`onboarding.calendar.${name}.description`)}
         />
       ))}
     </RowGroup>

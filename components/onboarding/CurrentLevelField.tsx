@@ -5,7 +5,7 @@ import { ChoiceGroup } from '@/components/ChoiceGroup';
 import { getDefaultTargetLevelId, getLadderId, getStartLevels } from '@/content/career/ladders';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function CurrentLevelField({ form }: { form: ProfileForm }): ReactElement {
   const { value, error, setValue } = useProfileField(form, 'currentLevel');
@@ -23,7 +23,7 @@ export function CurrentLevelField({ form }: { form: ProfileForm }): ReactElement
 
   return (
     <ChoiceGroup
-      accessibilityLabel={translate('onboarding.currentLevel.title')}
+      accessibilityLabel={getText('onboarding.currentLevel.title')}
       options={levels.map(({ id, label, hint }) => ({
         value: id,
         title: label,

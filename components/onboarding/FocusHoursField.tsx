@@ -9,7 +9,7 @@ import { MINUTES_PER_DAY, parseTimeOfDay } from '@/domain/time/timeOfDay';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const PRESETS = [
   { name: 'morning', startTime: '09:00', endTime: '11:00' },
@@ -20,10 +20,10 @@ const PRESETS = [
 function describeWindow(startTime: string, endTime: string): string {
   const minutes = parseTimeOfDay(endTime) - parseTimeOfDay(startTime);
   return minutes < 0
-    ? translate('onboarding.focusHours.overnightSummary', {
+    ? getText('onboarding.focusHours.overnightSummary', {
         duration: formatDuration(minutes + MINUTES_PER_DAY),
       })
-    : translate('onboarding.focusHours.summary', { duration: formatDuration(minutes) });
+    : getText('onboarding.focusHours.summary', { duration: formatDuration(minutes) });
 }
 
 export function FocusHoursField({ form }: { form: ProfileForm }): ReactElement {
@@ -37,12 +37,12 @@ export function FocusHoursField({ form }: { form: ProfileForm }): ReactElement {
 
   return (
     <VStack gap="md">
-      <HStack role="radiogroup" aria-label={translate('onboarding.focusHours.presetsLabel')} wrap>
+      <HStack role="radiogroup" aria-label={getText('onboarding.focusHours.presetsLabel')} wrap>
         {PRESETS.map(({ name, startTime, endTime }) => (
           <Chip
             key={name}
             role="radio"
-            label={translate(`onboarding.focusHours.presets.${name}`)}
+            label={getText(`onboarding.focusHours.presets.${name}`)}
             isSelected={startTime === start.value && endTime === end.value}
             onPress={() => setWindow(startTime, endTime)}
           />
@@ -52,14 +52,14 @@ export function FocusHoursField({ form }: { form: ProfileForm }): ReactElement {
         <HStack gap="sm" align="flex-end">
           <VStack flex>
             <TimeField
-              label={translate('onboarding.focusHours.start')}
+              label={getText('onboarding.focusHours.start')}
               value={start.value}
               onChange={(time) => setWindow(time, end.value)}
             />
           </VStack>
           <VStack flex>
             <TimeField
-              label={translate('onboarding.focusHours.end')}
+              label={getText('onboarding.focusHours.end')}
               value={end.value}
               onChange={end.setValue}
             />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ChoiceGroup';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const LADDERS = [
   { value: 'mbb', icon: 'compass-outline' },
@@ -23,11 +23,11 @@ export function LadderField({ form }: { form: ProfileForm }): ReactElement {
 
   return (
     <ChoiceGroup
-      accessibilityLabel={translate('onboarding.ladder.title')}
+      accessibilityLabel={getText('onboarding.ladder.title')}
       options={LADDERS.map((ladder) => ({
         ...ladder,
-        title: translate(`onboarding.ladder.${ladder.value}.title`),
-        description: translate(`onboarding.ladder.${ladder.value}.description`),
+        title: getText(`onboarding.ladder.${ladder.value}.title`),
+        description: getText(`onboarding.ladder.${ladder.value}.description`),
       }))}
       value={value}
       error={error}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ChoiceGroup';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const MODES = [
   { value: 'planner', icon: 'calendar-outline' },
@@ -15,11 +15,11 @@ export function ModeField({ form }: { form: ProfileForm }): ReactElement {
 
   return (
     <ChoiceGroup
-      accessibilityLabel={translate('onboarding.mode.title')}
+      accessibilityLabel={getText('onboarding.mode.title')}
       options={MODES.map((mode) => ({
         ...mode,
-        title: translate(`onboarding.mode.${mode.value}.title`),
-        description: translate(`onboarding.mode.${mode.value}.description`),
+        title: getText(`onboarding.mode.${mode.value}.title`),
+        description: getText(`onboarding.mode.${mode.value}.description`),
       }))}
       value={value}
       onChange={setValue}

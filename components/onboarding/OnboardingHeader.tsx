@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { VStack } from '@/components/VStack';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { sizes, spacing } from '@/theme/spacing';
 
 interface OnboardingHeaderProps {
@@ -34,18 +34,18 @@ export function OnboardingHeader({
             <IconButton
               icon="chevron-back"
               variant="filled"
-              accessibilityLabel={translate('common.back')}
+              accessibilityLabel={getText('common.back')}
               onPress={onBack}
             />
           )}
         </View>
         <AppText variant="label" color="textSecondary" align="center" flex>
-          {translate('onboarding.progress', { stepNumber, stepCount })}
+          {getText('onboarding.progress', { stepNumber, stepCount })}
         </AppText>
         <IconButton
           icon="person-outline"
           variant="filled"
-          accessibilityLabel={translate('onboarding.account')}
+          accessibilityLabel={getText('onboarding.account')}
           onPress={() => navigation.navigate('OnboardingAccount')}
         />
       </HStack>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/TextField';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function PqeField({
   form,
@@ -16,8 +16,8 @@ export function PqeField({
 
   return (
     <TextField
-      label={translate('onboarding.pqe.label')}
-      hint={translate('onboarding.pqe.hint')}
+      label={getText('onboarding.pqe.label')}
+      hint={getText('onboarding.pqe.hint')}
       keyboardType="number-pad"
       autoFocus={autoFocus}
       value={value}

@@ -4,7 +4,7 @@ import { ChoiceGroup } from '@/components/ChoiceGroup';
 import { type Profession, professionSchema } from '@/domain/profile/schemas';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { PROFESSION_ICONS } from './professionIcons';
 
@@ -22,12 +22,12 @@ export function ProfessionField({ form }: { form: ProfileForm }): ReactElement {
 
   return (
     <ChoiceGroup
-      accessibilityLabel={translate('onboarding.profession.title')}
+      accessibilityLabel={getText('onboarding.profession.title')}
       options={professionSchema.options.map((profession) => ({
         value: profession,
         icon: PROFESSION_ICONS[profession],
-        title: translate(`onboarding.profession.${profession}.title`),
-        description: translate(`onboarding.profession.${profession}.description`),
+        title: getText(`onboarding.profession.${profession}.title`),
+        description: getText(`onboarding.profession.${profession}.description`),
       }))}
       value={value}
       error={error}

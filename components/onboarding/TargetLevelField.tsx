@@ -5,7 +5,7 @@ import { ChoiceGroup } from '@/components/ChoiceGroup';
 import { getTargetLevels } from '@/content/career/ladders';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
 import { useProfileField } from '@/hooks/onboarding/useProfileField';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function TargetLevelField({ form }: { form: ProfileForm }): ReactElement {
   const { value, error, setValue } = useProfileField(form, 'targetLevel');
@@ -17,7 +17,7 @@ export function TargetLevelField({ form }: { form: ProfileForm }): ReactElement 
 
   return (
     <ChoiceGroup
-      accessibilityLabel={translate('onboarding.targetLevel.title')}
+      accessibilityLabel={getText('onboarding.targetLevel.title')}
       options={levels.map(({ id, label, hint }) => ({
         value: id,
         title: label,

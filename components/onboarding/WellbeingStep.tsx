@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Checkbox } from '@/components/Checkbox';
 import { VStack } from '@/components/VStack';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface WellbeingStepProps {
   hasConsent: boolean;
@@ -18,17 +18,17 @@ export function WellbeingStep({ hasConsent, onConsentChange }: WellbeingStepProp
       <Banner
         tone="neutral"
         icon="medkit-outline"
-        message={translate('onboarding.wellbeing.disclaimer')}
+        message={getText('onboarding.wellbeing.disclaimer')}
       />
       <Card tone={hasConsent ? 'accent' : undefined}>
         <Checkbox
-          label={translate('onboarding.wellbeing.consent')}
-          description={translate('onboarding.wellbeing.consentDetail')}
+          label={getText('onboarding.wellbeing.consent')}
+          description={getText('onboarding.wellbeing.consentDetail')}
           isChecked={hasConsent}
           onChange={onConsentChange}
         />
       </Card>
-      <AppText variant="caption">{translate('onboarding.wellbeing.optional')}</AppText>
+      <AppText variant="caption">{getText('onboarding.wellbeing.optional')}</AppText>
     </VStack>
   );
 }

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import type { Pause } from '@/domain/pause/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function PauseCard({ pause }: { pause: Pause }): ReactElement {
   const navigation = useAppNavigation();
@@ -14,8 +14,8 @@ export function PauseCard({ pause }: { pause: Pause }): ReactElement {
     <RowGroup>
       <Row
         icon="pause"
-        title={translate('pause.card.title', { day: formatDay(pause.resumeDay) })}
-        subtitle={translate(`pause.card.${pause.reason}`)}
+        title={getText('pause.card.title', { day: formatDay(pause.resumeDay) })}
+        subtitle={getText(`pause.card.${pause.reason}`)}
         onPress={() => navigation.navigate('Pause')}
       />
     </RowGroup>

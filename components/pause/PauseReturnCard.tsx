@@ -11,7 +11,7 @@ import { addDays } from '@/domain/time/days';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { completePauseReturn } from '@/store/pause/pauseThunks';
 import { selectRecordsInRange } from '@/store/records/recordSelectors';
 
@@ -27,7 +27,7 @@ export function PauseReturnCard({ pause, canRequestStep }: PauseReturnCardProps)
   const winCount = useAppSelector(
     (state) => selectRecordsInRange(state, 'wins', pause.startDay, today).length,
   );
-  const message = translate(winCount > 0 ? 'pause.return.winCount' : 'pause.return.message', {
+  const message = getText(winCount > 0 ? 'pause.return.winCount' : 'pause.return.message', {
     count: winCount,
     day: formatDay(pause.startDay, 'short'),
   });
@@ -40,8 +40,8 @@ export function PauseReturnCard({ pause, canRequestStep }: PauseReturnCardProps)
     <Card
       variant="featured"
       gap="xs"
-      leadIn={translate('pause.return.leadIn')}
-      title={translate(`pause.return.${pause.reason}`)}
+      leadIn={getText('pause.return.leadIn')}
+      title={getText(`pause.return.${pause.reason}`)}
     >
       <AppText variant="secondary">{message}</AppText>
       <HStack>
@@ -49,19 +49,19 @@ export function PauseReturnCard({ pause, canRequestStep }: PauseReturnCardProps)
           flex
           variant="secondary"
           size="compact"
-          label={translate('tools.wins.add')}
+          label={getText('tools.wins.add')}
           onPress={() => navigation.navigate('WinEditor', { date: addDays(pause.resumeDay, -1) })}
         />
         <Button
           flex
           variant="ghost"
           size="compact"
-          label={translate('common.dismiss')}
+          label={getText('common.dismiss')}
           onPress={completeReturn}
         />
       </HStack>
       {canRequestStep && (
-        <RequestStepButton label={translate('pause.return.getStep')} onRequested={completeReturn} />
+        <RequestStepButton label={getText('pause.return.getStep')} onRequested={completeReturn} />
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useCalendarAccessPrompt } from '@/hooks/planner/useCalendarAccessPrompt';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCalendarPermission, selectDeviceCalendars } from '@/store/planner/calendarSlice';
 import { refreshCalendar } from '@/store/planner/calendarThunks';
 import { selectHiddenCalendarIds, setCalendarVisibility } from '@/store/planner/plannerSlice';
@@ -24,9 +24,9 @@ export function CalendarList(): ReactElement {
     return (
       <EmptyState
         icon="calendar-outline"
-        title={translate('planner.calendar.emptyTitle')}
-        message={translate('planner.calendar.emptyMessage')}
-        actionLabel={translate('planner.calendar.checkAgain')}
+        title={getText('planner.calendar.emptyTitle')}
+        message={getText('planner.calendar.emptyMessage')}
+        actionLabel={getText('planner.calendar.checkAgain')}
         onAction={() => dispatch(refreshCalendar())}
       />
     );
@@ -34,15 +34,15 @@ export function CalendarList(): ReactElement {
 
   return (
     <RowGroup
-      title={translate('planner.calendar.listTitle')}
-      footnote={translate('planner.calendar.countingRule')}
+      title={getText('planner.calendar.listTitle')}
+      footnote={getText('planner.calendar.countingRule')}
     >
       {calendars.map(({ id, title, accountName }) => (
         <SwitchRow
           key={id}
           icon="calendar-outline"
           iconColor="info"
-          title={title || translate('planner.calendar.untitled')}
+          title={title || getText('planner.calendar.untitled')}
           subtitle={accountName ?? undefined}
           isOn={!hiddenCalendarIds.includes(id)}
           onChange={(isVisible) => dispatch(setCalendarVisibility({ calendarId: id, isVisible }))}

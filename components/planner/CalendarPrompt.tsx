@@ -5,7 +5,7 @@ import { TextLink } from '@/components/TextLink';
 import { VStack } from '@/components/VStack';
 import { useCalendarAccessPrompt } from '@/hooks/planner/useCalendarAccessPrompt';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectHasCalendarReadFailed } from '@/store/planner/calendarSlice';
 import {
   dismissCalendarPrompt,
@@ -34,7 +34,7 @@ export function CalendarPrompt({
         onDismiss={() => dispatch(dismissCalendarPrompt())}
       />
       <TextLink
-        label={translate('planner.meetingTime.enterByHand')}
+        label={getText('planner.meetingTime.enterByHand')}
         icon="create-outline"
         isCentered
         onPress={onEditMeetingTime}

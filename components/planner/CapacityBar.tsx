@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import type { DayLoad } from '@/domain/planner/dayLoad';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectManualMeetingMinutes } from '@/store/planner/plannerSelectors';
 import { colors } from '@/theme/colors';
 import { opacities, radii, sizes, spacing } from '@/theme/spacing';
@@ -16,11 +16,11 @@ import { LOAD_COLORS } from './loadColors';
 
 function formatRemainder({ level, freeMinutes, plannedMinutes, capacityMinutes }: DayLoad): string {
   if (level === 'red')
-    return translate('planner.capacity.over', {
+    return getText('planner.capacity.over', {
       duration: formatDuration(plannedMinutes - capacityMinutes),
     });
-  if (level === 'amber') return translate('planner.level.amber');
-  return translate('planner.free', { duration: formatDuration(freeMinutes) });
+  if (level === 'amber') return getText('planner.level.amber');
+  return getText('planner.free', { duration: formatDuration(freeMinutes) });
 }
 
 interface CapacityBarProps {
@@ -32,16 +32,16 @@ export function CapacityBar({ load, onEditMeetingTime }: CapacityBarProps): Reac
   const isManual = useAppSelector((state) => selectManualMeetingMinutes(state, load.day) !== null);
   const levelColor = LOAD_COLORS[load.level];
 
-  const summary = translate('planner.capacity.summary', {
+  const summary = getText('planner.capacity.summary', {
     planned: formatDuration(load.plannedMinutes),
     capacity: formatDuration(load.capacityMinutes),
   });
   const remainder = formatRemainder(load);
-  const meetings = translate(
+  const meetings = getText(
     isManual ? 'planner.capacity.manualMeetings' : 'planner.capacity.meetings',
     { duration: formatDuration(load.busyMinutes) },
   );
-  const tasks = translate('planner.capacity.tasks', { duration: formatDuration(load.taskMinutes) });
+  const tasks = getText('planner.capacity.tasks', { duration: formatDuration(load.taskMinutes) });
 
   return (
     <Pressable
@@ -51,7 +51,7 @@ export function CapacityBar({ load, onEditMeetingTime }: CapacityBarProps): Reac
         remainder,
         meetings,
         tasks,
-        translate('planner.capacity.editMeetingTime'),
+        getText('planner.capacity.editMeetingTime'),
       ].join(', ')}
       onPress={onEditMeetingTime}
       style={({ pressed }) => [styles.container, pressed && styles.pressed]}

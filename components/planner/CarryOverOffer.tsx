@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { PromptCard } from '@/components/home/PromptCard';
 import { useToday } from '@/context/ClockContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCarryOverTasks } from '@/store/planner/plannerSelectors';
 
 import { CarryOverSheet } from './CarryOverSheet';
@@ -18,8 +18,8 @@ export function CarryOverOffer(): ReactElement | null {
     <>
       <PromptCard
         icon="arrow-redo-outline"
-        title={translate('planner.carryOver.open')}
-        message={translate('planner.carryOver.offer', { count: tasks.length })}
+        title={getText('planner.carryOver.open')}
+        message={getText('planner.carryOver.offer', { count: tasks.length })}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <CarryOverSheet tasks={tasks} onClose={() => setIsSheetOpen(false)} />}

@@ -9,7 +9,7 @@ import { sumTaskMinutes } from '@/domain/planner/dayLoad';
 import type { Task } from '@/domain/planner/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { formatDay, formatDuration, formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { carryOverTasks } from '@/store/planner/taskThunks';
 
 import { DayPicker } from './DayPicker';
@@ -33,7 +33,7 @@ export function CarryOverSheet({ tasks, onClose }: CarryOverSheetProps): ReactEl
     onClose();
   }
 
-  const moveLabel = translate(
+  const moveLabel = getText(
     targetDay === today ? 'planner.carryOver.moveToToday' : 'planner.carryOver.moveToDay',
     {
       count: selectedTasks.length,
@@ -44,7 +44,7 @@ export function CarryOverSheet({ tasks, onClose }: CarryOverSheetProps): ReactEl
   return (
     <Sheet
       isOpen
-      title={translate('planner.carryOver.title')}
+      title={getText('planner.carryOver.title')}
       onClose={onClose}
       footer={
         <>
@@ -55,7 +55,7 @@ export function CarryOverSheet({ tasks, onClose }: CarryOverSheetProps): ReactEl
           />
           <Button
             variant="ghost"
-            label={translate('planner.carryOver.decline')}
+            label={getText('planner.carryOver.decline')}
             onPress={() => answerOffer([])}
           />
         </>

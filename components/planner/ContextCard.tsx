@@ -6,7 +6,7 @@ import { useToday } from '@/context/ClockContext';
 import { type ContextCardKind, getContextCardKind } from '@/domain/planner/contextCard';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLocalTime } from '@/hooks/useLocalTime';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecentSleepHours } from '@/store/planner/plannerSelectors';
 
 const ICONS: Record<ContextCardKind, IconName> = {
@@ -25,8 +25,8 @@ export function ContextCard(): ReactElement | null {
   return (
     <PromptCard
       icon={ICONS[kind]}
-      title={translate(`planner.contextCard.${kind}.title`)}
-      message={translate(`planner.contextCard.${kind}.message`)}
+      title={getText(`planner.contextCard.${kind}.title`)}
+      message={getText(`planner.contextCard.${kind}.message`)}
     />
   );
 }

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import type { LoadLevel } from '@/domain/planner/dayLoad';
 import { parseUtcDay } from '@/domain/time/days';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { opacities, radii, spacing } from '@/theme/spacing';
 import { fontScaleLimits } from '@/theme/typography';
@@ -42,9 +42,9 @@ export function DayCell({
   const isHeavy = level !== 'normal';
   const labelParts = [
     formatDay(day, 'long'),
-    isToday && translate('format.today'),
+    isToday && getText('format.today'),
     loadDescription,
-    isHeavy && translate(`planner.level.${level}`),
+    isHeavy && getText(`planner.level.${level}`),
   ];
 
   return (

@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK, getWeekStart, listDays } from '@/domain/time/days';
 import { MINUTES_PER_HOUR } from '@/domain/time/timeOfDay';
 import { useDayLoads } from '@/hooks/planner/useDayLoads';
 import { formatDuration, formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { DayCell } from './DayCell';
 import { DayCellGroup } from './DayCellGroup';
@@ -24,16 +24,16 @@ export function DayPicker({ selectedDay, onSelectDay }: DayPickerProps): ReactEl
   const loads = useDayLoads(isOutsideComingDays ? getWeekStart(selectedDay) : today, DAYS_PER_WEEK);
 
   return (
-    <Field hint={translate('planner.dayPicker.hint')}>
-      <DayCellGroup accessibilityLabel={translate('planner.dayPicker.label')}>
+    <Field hint={getText('planner.dayPicker.hint')}>
+      <DayCellGroup accessibilityLabel={getText('planner.dayPicker.label')}>
         {loads.map(({ day, level, plannedMinutes, capacityMinutes, freeMinutes }) => (
           <DayCell
             key={day}
             day={day}
             level={level}
             utilizationRatio={plannedMinutes / capacityMinutes}
-            loadDescription={translate('planner.free', { duration: formatDuration(freeMinutes) })}
-            caption={translate('format.hours', {
+            loadDescription={getText('planner.free', { duration: formatDuration(freeMinutes) })}
+            caption={getText('format.hours', {
               hours: formatNumber(freeMinutes / MINUTES_PER_HOUR),
             })}
             isToday={day === today}

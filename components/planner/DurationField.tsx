@@ -6,7 +6,7 @@ import { TextField } from '@/components/TextField';
 import { VStack } from '@/components/VStack';
 import { parseDurationMinutes } from '@/domain/planner/parseDurationMinutes';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface DurationFieldProps {
   label: string;
@@ -33,9 +33,9 @@ export function DurationField({
   const minutes = parseDurationMinutes(value);
   const hint =
     minutes === null || formatDuration(minutes) === value
-      ? translate('planner.duration.hint')
-      : translate('planner.duration.interpretation', { duration: formatDuration(minutes) });
-  const error = translate('planner.duration.error', {
+      ? getText('planner.duration.hint')
+      : getText('planner.duration.interpretation', { duration: formatDuration(minutes) });
+  const error = getText('planner.duration.error', {
     minimum: formatDuration(minMinutes),
     maximum: formatDuration(maxMinutes),
   });
@@ -57,7 +57,7 @@ export function DurationField({
         selectTextOnFocus
       />
       <ChipGroup
-        label={translate('planner.duration.presets')}
+        label={getText('planner.duration.presets')}
         isLabelHidden
         options={presetMinutes.map((preset) => ({ value: preset, label: formatDuration(preset) }))}
         selected={minutes}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { Icon } from '@/components/Icon';
 import type { DayEvent } from '@/domain/planner/calendarEvents';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/spacing';
 
@@ -13,9 +13,9 @@ import { formatAgendaInterval } from './formatAgendaTime';
 import { TimelineRow } from './TimelineRow';
 
 function formatStatus(event: DayEvent, isInProgress: boolean): string | null {
-  if (event.interval === null) return translate('planner.agenda.allDay');
-  if (isInProgress) return translate('planner.agenda.now');
-  return event.isBusy ? null : translate('planner.agenda.freeEvent');
+  if (event.interval === null) return getText('planner.agenda.allDay');
+  if (isInProgress) return getText('planner.agenda.now');
+  return event.isBusy ? null : getText('planner.agenda.freeEvent');
 }
 
 interface EventRowProps {
@@ -26,7 +26,7 @@ interface EventRowProps {
 
 export function EventRow({ event, isInFocusHours, isInProgress }: EventRowProps): ReactElement {
   const { interval } = event;
-  const title = event.title.trim() || translate('planner.agenda.untitledEvent');
+  const title = event.title.trim() || getText('planner.agenda.untitledEvent');
   const status = formatStatus(event, isInProgress);
   const labelParts = [title, interval && formatAgendaInterval(interval), status];
 

@@ -6,7 +6,7 @@ import { HStack } from '@/components/HStack';
 import { Icon } from '@/components/Icon';
 import { TextLink } from '@/components/TextLink';
 import type { FocusFilter } from '@/hooks/planner/useAgenda';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 export function FocusFilterNotice({
@@ -20,10 +20,10 @@ export function FocusFilterNotice({
     <HStack style={styles.notice}>
       <Icon name={isEnabled ? 'eye-off-outline' : 'eye-outline'} size={16} color="textSecondary" />
       <AppText variant="secondary" flex>
-        {translate(`planner.focusFilter.${filterState}.message`, { count: taskCount })}
+        {getText(`planner.focusFilter.${filterState}.message`, { count: taskCount })}
       </AppText>
       <TextLink
-        label={translate(`planner.focusFilter.${filterState}.action`)}
+        label={getText(`planner.focusFilter.${filterState}.action`)}
         onPress={toggleFilter}
       />
     </HStack>

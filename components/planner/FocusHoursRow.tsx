@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import type { Interval } from '@/domain/planner/intervals';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 import { formatAgendaInterval } from './formatAgendaTime';
@@ -17,11 +17,11 @@ interface FocusHoursRowProps {
 }
 
 export function FocusHoursRow({ interval, freeMinutes }: FocusHoursRowProps): ReactElement {
-  const title = translate('planner.agenda.focusHours');
+  const title = getText('planner.agenda.focusHours');
   const remainder =
     freeMinutes === 0
-      ? translate('planner.agenda.focusHoursFull')
-      : translate('planner.free', { duration: formatDuration(freeMinutes) });
+      ? getText('planner.agenda.focusHoursFull')
+      : getText('planner.free', { duration: formatDuration(freeMinutes) });
 
   return (
     <TimelineRow interval={interval} isInFocusHours>

@@ -8,7 +8,7 @@ import { MINUTES_PER_DAY } from '@/domain/time/timeOfDay';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay, formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectCalendarDay } from '@/store/planner/calendarSlice';
 import { setManualMeetingMinutes } from '@/store/planner/calendarThunks';
 import { selectManualMeetingMinutes } from '@/store/planner/plannerSelectors';
@@ -38,22 +38,22 @@ export function MeetingTimeSheet({ day, onClose }: MeetingTimeSheetProps): React
   }
 
   const clearLabel = calendarDay
-    ? translate('planner.meetingTime.useCalendar', {
+    ? getText('planner.meetingTime.useCalendar', {
         duration: formatDuration(calendarDay.busyMinutes),
       })
-    : translate('planner.meetingTime.clear');
+    : getText('planner.meetingTime.clear');
 
   return (
     <Sheet
       isOpen
-      title={translate('planner.meetingTime.title')}
-      description={translate('planner.meetingTime.description', { day: formatDay(day, 'long') })}
+      title={getText('planner.meetingTime.title')}
+      description={getText('planner.meetingTime.description', { day: formatDay(day, 'long') })}
       hasUnsavedChanges={isDirty}
       onClose={onClose}
       footer={
         <>
           <Button
-            label={translate('common.save')}
+            label={getText('common.save')}
             onPress={handleSubmit(({ minutes }) => saveMinutes(minutes))}
           />
           {manualMinutes !== null && (
@@ -68,7 +68,7 @@ export function MeetingTimeSheet({ day, onClose }: MeetingTimeSheetProps): React
         render={({ field, fieldState }) => (
           <DurationField
             {...field}
-            label={translate('planner.meetingTime.label')}
+            label={getText('planner.meetingTime.label')}
             presetMinutes={PRESET_MINUTES}
             minMinutes={0}
             maxMinutes={MINUTES_PER_DAY}

@@ -9,16 +9,16 @@ import { getWeekStart } from '@/domain/time/days';
 import { useDayLoads } from '@/hooks/planner/useDayLoads';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDay, formatDuration, formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 function formatTitle({ isWeekOverloaded, dayLoad }: Overload): string {
-  if (isWeekOverloaded) return translate('planner.overload.weekTitle');
-  return translate(dayLoad.level === 'red' ? 'planner.level.red' : 'planner.level.amber');
+  if (isWeekOverloaded) return getText('planner.overload.weekTitle');
+  return getText(dayLoad.level === 'red' ? 'planner.level.red' : 'planner.level.amber');
 }
 
 function formatMessage({ isWeekOverloaded, amberDayCount, dayLoad }: Overload): string {
-  const weekSentence = translate('planner.overload.weekMessage', { dayCount: amberDayCount });
-  const daySentence = translate('planner.overload.dayMessage', {
+  const weekSentence = getText('planner.overload.weekMessage', { dayCount: amberDayCount });
+  const daySentence = getText('planner.overload.dayMessage', {
     weekday: formatDay(dayLoad.day, 'weekday'),
     planned: formatDuration(dayLoad.plannedMinutes),
   });
@@ -53,7 +53,7 @@ export function OverloadWarning({
 
   const { lightestDayLoad } = overload;
   const actionProps = lightestDayLoad && {
-    actionLabel: translate('planner.overload.chooseLightestDay', {
+    actionLabel: getText('planner.overload.chooseLightestDay', {
       day: formatRelativeDay(lightestDayLoad.day, today),
     }),
     onAction: () => onSelectDay(lightestDayLoad.day),

@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAgenda } from '@/hooks/planner/useAgenda';
 import { useDayLoads } from '@/hooks/planner/useDayLoads';
 import { useSelectedDay } from '@/hooks/planner/useSelectedDay';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { spacing } from '@/theme/spacing';
 
 import { AgendaRow } from './AgendaRow';
@@ -67,9 +67,9 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
         ListEmptyComponent={
           <EmptyState
             icon="checkmark-done-outline"
-            title={translate('planner.agenda.emptyTitle')}
-            message={translate('planner.agenda.emptyMessage')}
-            actionLabel={translate('planner.agenda.emptyAction')}
+            title={getText('planner.agenda.emptyTitle')}
+            message={getText('planner.agenda.emptyMessage')}
+            actionLabel={getText('planner.agenda.emptyAction')}
             onAction={addTask}
           />
         }

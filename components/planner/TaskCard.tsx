@@ -11,7 +11,7 @@ import type { Task } from '@/domain/planner/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { colors } from '@/theme/colors';
@@ -39,19 +39,19 @@ export function TaskCard({ task, timeText, isSplit, isOverflow }: TaskCardProps)
 
   const detailParts = [
     formatDuration(task.minutes),
-    task.source === 'coach' && translate('planner.agenda.coachStep'),
-    task.deepWork && translate('planner.agenda.deepWork'),
+    task.source === 'coach' && getText('planner.agenda.coachStep'),
+    task.deepWork && getText('planner.agenda.deepWork'),
     clientName,
   ];
   const details = detailParts.filter(Boolean).join(' · ');
-  const warning = isOverflow && !task.done ? translate('planner.agenda.overflow') : null;
+  const warning = isOverflow && !task.done ? getText('planner.agenda.overflow') : null;
 
   return (
     <View style={[styles.card, task.source === 'coach' && styles.coachCard]}>
       <Checkbox label={task.title} isLabelHidden isChecked={task.done} onChange={setIsDone} />
       <Pressable
         role="button"
-        aria-label={translate('planner.agenda.editTask', { title: task.title })}
+        aria-label={getText('planner.agenda.editTask', { title: task.title })}
         accessibilityValue={{ text: [timeText, details, warning].filter(Boolean).join(', ') }}
         onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
         style={({ pressed }) => [styles.body, pressed && styles.pressed]}
@@ -69,7 +69,7 @@ export function TaskCard({ task, timeText, isSplit, isOverflow }: TaskCardProps)
         </AppText>
         {isSplit && (
           <AppText variant="caption">
-            {translate('planner.agenda.split', { times: timeText })}
+            {getText('planner.agenda.split', { times: timeText })}
           </AppText>
         )}
         {warning !== null && (

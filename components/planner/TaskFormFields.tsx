@@ -10,7 +10,7 @@ import { VStack } from '@/components/VStack';
 import { MAX_TASK_MINUTES, MIN_TASK_MINUTES } from '@/domain/limits';
 import type { TaskForm } from '@/hooks/planner/useTaskEditor';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { DayPicker } from './DayPicker';
 import { DurationField } from './DurationField';
@@ -33,8 +33,8 @@ export function TaskFormFields({
       <FormTextField
         control={control}
         name="title"
-        label={translate('planner.editor.title')}
-        placeholder={translate('planner.editor.titlePlaceholder')}
+        label={getText('planner.editor.title')}
+        placeholder={getText('planner.editor.titlePlaceholder')}
         autoFocus={isNewTask}
         // A saved title is shown whole, because a coach's step can be a full sentence.
         multiline={!isNewTask}
@@ -50,7 +50,7 @@ export function TaskFormFields({
           <VStack>
             <PickerField
               mode="date"
-              label={translate('planner.editor.day')}
+              label={getText('planner.editor.day')}
               value={field.value}
               text={formatDay(field.value, 'long')}
               onChange={field.onChange}
@@ -65,7 +65,7 @@ export function TaskFormFields({
         render={({ field, fieldState }) => (
           <DurationField
             {...field}
-            label={translate('planner.editor.minutes')}
+            label={getText('planner.editor.minutes')}
             presetMinutes={PRESET_MINUTES}
             minMinutes={MIN_TASK_MINUTES}
             maxMinutes={MAX_TASK_MINUTES}
@@ -80,8 +80,8 @@ export function TaskFormFields({
           <RowGroup>
             <SwitchRow
               icon="flash-outline"
-              title={translate('planner.agenda.deepWork')}
-              subtitle={translate('planner.editor.deepWorkDescription')}
+              title={getText('planner.agenda.deepWork')}
+              subtitle={getText('planner.editor.deepWorkDescription')}
               isOn={field.value}
               onChange={field.onChange}
             />

@@ -9,7 +9,7 @@ import { useToday } from '@/context/ClockContext';
 import { countAmberDays, type DayLoad, isWeekOverloaded } from '@/domain/planner/dayLoad';
 import { addDays, DAYS_PER_WEEK } from '@/domain/time/days';
 import { formatDay, formatDuration, formatRelativeDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { DayCell } from './DayCell';
 import { DayCellGroup } from './DayCellGroup';
@@ -43,7 +43,7 @@ export function WeekStrip({
           </AppText>
           {isWeekOverloaded(weekLoads) ? (
             <AppText variant="captionStrong" color="warning">
-              {translate('planner.week.heavyDays', { dayCount: countAmberDays(weekLoads) })}
+              {getText('planner.week.heavyDays', { dayCount: countAmberDays(weekLoads) })}
             </AppText>
           ) : (
             <AppText variant="caption">{formatDay(selectedDay, 'monthYear')}</AppText>
@@ -51,38 +51,38 @@ export function WeekStrip({
         </VStack>
         {selectedDay !== today && (
           <TextLink
-            label={translate('format.today')}
-            accessibilityLabel={translate('planner.week.goToToday')}
+            label={getText('format.today')}
+            accessibilityLabel={getText('planner.week.goToToday')}
             onPress={() => onSelectDay(today)}
           />
         )}
         <IconButton
           icon="chevron-back"
-          accessibilityLabel={translate('planner.week.previous')}
+          accessibilityLabel={getText('planner.week.previous')}
           onPress={() => changeWeek(-1)}
         />
         <IconButton
           icon="chevron-forward"
-          accessibilityLabel={translate('planner.week.next')}
+          accessibilityLabel={getText('planner.week.next')}
           onPress={() => changeWeek(1)}
         />
         <IconButton
           icon="add"
           variant="filled"
           color="accent"
-          accessibilityLabel={translate('planner.agenda.addTask')}
+          accessibilityLabel={getText('planner.agenda.addTask')}
           onPress={onAddTask}
         />
       </HStack>
       <SwipePager onPage={changeWeek}>
-        <DayCellGroup accessibilityLabel={translate('planner.week.label')}>
+        <DayCellGroup accessibilityLabel={getText('planner.week.label')}>
           {weekLoads.map(({ day, level, plannedMinutes, capacityMinutes }) => (
             <DayCell
               key={day}
               day={day}
               level={level}
               utilizationRatio={plannedMinutes / capacityMinutes}
-              loadDescription={translate('planner.planned', {
+              loadDescription={getText('planner.planned', {
                 duration: formatDuration(plannedMinutes),
               })}
               isToday={day === today}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { QuickAddClientField } from '@/components/privacy/QuickAddClientField';
 import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
 import { useQuickAddClient } from '@/hooks/privacy/useQuickAddClient';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { OutgoingTextReview } from './OutgoingTextReview';
 
@@ -16,8 +15,8 @@ interface AddNameSheetProps {
 }
 
 export function AddNameSheet({ text, isOpen, onClose }: AddNameSheetProps): ReactElement {
-  const { name, errorMessage, changeName, submitName } = useQuickAddClient();
-  const hasTypedName = name.trim() !== '';
+  const quickAdd = useQuickAddClient();
+  const { name, hasTypedName, changeName, submitName } = quickAdd;
 
   function addTypedNameAndClose(): void {
     if (!hasTypedName || submitName(name)) onClose();
@@ -31,30 +30,16 @@ export function AddNameSheet({ text, isOpen, onClose }: AddNameSheetProps): Reac
   return (
     <Sheet
       isOpen={isOpen}
-      title={translate('privacy.preview.title')}
-      description={translate('privacy.preview.description')}
+      title={getText('privacy.preview.title')}
+      description={getText('privacy.preview.description')}
       hasUnsavedChanges={hasTypedName}
       onClose={discardAndClose}
-      footer={<Button label={translate('common.done')} onPress={addTypedNameAndClose} />}
+      footer={<Button label={getText('common.done')} onPress={addTypedNameAndClose} />}
     >
-      <TextField
-        label={translate('privacy.preview.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        value={name}
-        error={errorMessage}
-        onChangeText={changeName}
-        onSubmitEditing={() => hasTypedName && submitName(name)}
-        trailing={
-          <IconButton
-            icon="add-circle"
-            color="accent"
-            accessibilityLabel={translate('privacy.preview.add')}
-            isDisabled={!hasTypedName}
-            onPress={() => submitName(name)}
-          />
-        }
+      <QuickAddClientField
+        quickAdd={quickAdd}
+        label={getText('privacy.preview.name')}
+        addButtonLabel={getText('privacy.preview.add')}
       />
       <OutgoingTextReview text={text} onAddName={submitName} />
     </Sheet>

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconTile } from '@/components/IconTile';
 import { VStack } from '@/components/VStack';
 import { useAppLock } from '@/hooks/privacy/useAppLock';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { WindowCover } from './WindowCover';
 
@@ -28,9 +28,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
           {isLocked ? (
             <EmptyState
               icon="lock-closed"
-              title={translate('privacy.lock.lockedTitle')}
-              message={translate('privacy.lock.lockedMessage')}
-              actionLabel={translate('privacy.lock.unlock')}
+              title={getText('privacy.lock.lockedTitle')}
+              message={getText('privacy.lock.lockedMessage')}
+              actionLabel={getText('privacy.lock.unlock')}
               onAction={unlockApp}
             />
           ) : (

@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { appLockChanged, selectIsAppLockEnabled } from '@/store/privacy/privacySlice';
 
 export function AppLockRow(): ReactElement {
@@ -15,16 +15,16 @@ export function AppLockRow(): ReactElement {
 
   // Authenticating first proves that the user can pass the lock before it applies.
   async function enableLock(): Promise<void> {
-    const result = await appLock.authenticateUser(translate('privacy.lock.enablePrompt'));
+    const result = await appLock.authenticateUser(getText('privacy.lock.enablePrompt'));
     if (result === 'authenticated') dispatch(appLockChanged({ isEnabled: true }));
-    if (result === 'unavailable') showToast({ message: translate('privacy.lock.unavailable') });
+    if (result === 'unavailable') showToast({ message: getText('privacy.lock.unavailable') });
   }
 
   return (
     <SwitchRow
       icon="lock-closed-outline"
-      title={translate('privacy.lock.title')}
-      subtitle={translate('privacy.lock.subtitle')}
+      title={getText('privacy.lock.title')}
+      subtitle={getText('privacy.lock.subtitle')}
       isOn={isEnabled}
       onChange={(isOn) => (isOn ? enableLock() : dispatch(appLockChanged({ isEnabled: false })))}
     />

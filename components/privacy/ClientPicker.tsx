@@ -6,7 +6,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecord } from '@/store/records/recordSelectors';
 
 import { ClientSearchList } from './ClientSearchList';
@@ -31,10 +31,10 @@ export function ClientPicker({ clientId, onChange }: ClientPickerProps): ReactEl
   }
 
   return (
-    <Field label={translate('privacy.picker.label')}>
+    <Field label={getText('privacy.picker.label')}>
       <RowGroup>
         <Row
-          title={client?.name ?? translate('privacy.picker.none')}
+          title={client?.name ?? getText('privacy.picker.none')}
           value={client?.codeName}
           onPress={openSheet}
         />
@@ -42,7 +42,7 @@ export function ClientPicker({ clientId, onChange }: ClientPickerProps): ReactEl
       <Sheet
         isOpen={isOpen}
         isScrollable={false}
-        title={translate('privacy.picker.title')}
+        title={getText('privacy.picker.title')}
         onClose={() => setIsOpen(false)}
       >
         <ClientSearchList selectedClientId={client?.id ?? null} onSelect={selectClient} />

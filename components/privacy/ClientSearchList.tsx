@@ -11,7 +11,7 @@ import { findEntryByName, searchClients } from '@/domain/privacy/listedNames';
 import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
 import { useQuickAddClient } from '@/hooks/privacy/useQuickAddClient';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectClientsByName } from '@/store/privacy/privacySelectors';
 import { spacing } from '@/theme/spacing';
 
@@ -37,8 +37,8 @@ export function ClientSearchList({
   return (
     <>
       <TextField
-        label={translate('privacy.picker.search')}
-        placeholder={translate('privacy.picker.search')}
+        label={getText('privacy.picker.search')}
+        placeholder={getText('privacy.picker.search')}
         isLabelHidden
         icon="search"
         autoCapitalize="words"
@@ -51,12 +51,12 @@ export function ClientSearchList({
         <Button
           variant="secondary"
           icon="add"
-          label={translate('privacy.picker.add')}
+          label={getText('privacy.picker.add')}
           onPress={addAndSelectClient}
         />
       )}
       {query === '' && clients.length === 0 && (
-        <AppText variant="secondary">{translate('privacy.picker.emptyHint')}</AppText>
+        <AppText variant="secondary">{getText('privacy.picker.emptyHint')}</AppText>
       )}
       <FlatList
         data={matchingClients}
@@ -79,7 +79,7 @@ export function ClientSearchList({
       {query === '' && selectedClientId !== null && (
         <Button
           variant="neutral"
-          label={translate('privacy.picker.none')}
+          label={getText('privacy.picker.none')}
           onPress={() => onSelect(null)}
         />
       )}

@@ -7,7 +7,7 @@ import { useTimeZone } from '@/context/ClockContext';
 import { useServices } from '@/context/ServicesContext';
 import { getLogicalDate } from '@/domain/time/zonedTime';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface ConsentRowProps {
   kind: 'wellbeing' | 'ai';
@@ -31,8 +31,8 @@ export function ConsentRow({
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const subtitle =
     grantedAt === null
-      ? translate(`privacy.consents.${kind}.off`)
-      : translate('privacy.consents.grantedOn', {
+      ? getText(`privacy.consents.${kind}.off`)
+      : getText('privacy.consents.grantedOn', {
           day: formatDay(getLogicalDate(new Date(grantedAt), timeZone), 'withYear'),
         });
 
@@ -40,18 +40,18 @@ export function ConsentRow({
     <>
       <SwitchRow
         icon={icon}
-        title={translate(`privacy.consents.${kind}.title`)}
+        title={getText(`privacy.consents.${kind}.title`)}
         subtitle={subtitle}
         isOn={grantedAt !== null}
         onChange={(isOn) => (isOn ? onRequestGrant() : setIsWithdrawalOpen(true))}
       />
       <ConfirmDialog
         isOpen={isWithdrawalOpen}
-        title={translate(`privacy.consents.${kind}.withdrawTitle`)}
-        message={translate(`privacy.consents.${kind}.withdrawMessage`, {
+        title={getText(`privacy.consents.${kind}.withdrawTitle`)}
+        message={getText(`privacy.consents.${kind}.withdrawMessage`, {
           provider: config.aiProviderName,
         })}
-        confirmLabel={translate('privacy.consents.withdraw')}
+        confirmLabel={getText('privacy.consents.withdraw')}
         onClose={() => setIsWithdrawalOpen(false)}
         onConfirm={onWithdraw}
       />

@@ -6,7 +6,7 @@ import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
 import { HStack } from '@/components/HStack';
 import type { NameFieldsInput } from '@/hooks/privacy/nameValidation';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** The aliases and former names of a client or a sponsor. It needs a `FormProvider`. */
 export function OtherNamesFields({ aliasesHint }: { aliasesHint: string }): ReactElement {
@@ -20,7 +20,7 @@ export function OtherNamesFields({ aliasesHint }: { aliasesHint: string }): Reac
       <FormTextField
         control={control}
         name="aliases"
-        label={translate('privacy.names.aliases')}
+        label={getText('privacy.names.aliases')}
         hint={aliasesHint}
         autoCapitalize="words"
         autoCorrect={false}
@@ -29,8 +29,8 @@ export function OtherNamesFields({ aliasesHint }: { aliasesHint: string }): Reac
       />
       {formerNames.length > 0 && (
         <Field
-          label={translate('privacy.names.formerNames')}
-          hint={translate('privacy.names.formerNamesHint')}
+          label={getText('privacy.names.formerNames')}
+          hint={getText('privacy.names.formerNamesHint')}
         >
           <HStack wrap>
             {formerNames.map((name) => (
@@ -38,7 +38,7 @@ export function OtherNamesFields({ aliasesHint }: { aliasesHint: string }): Reac
                 key={name}
                 icon="close"
                 label={name}
-                accessibilityLabel={translate('privacy.names.removeFormerName', { name })}
+                accessibilityLabel={getText('privacy.names.removeFormerName', { name })}
                 onPress={() =>
                   setFormerNames(formerNames.filter((formerName) => formerName !== name))
                 }

@@ -6,7 +6,7 @@ import { HStack } from '@/components/HStack';
 import { findNameCandidates } from '@/domain/privacy/nameCandidates';
 import { pseudonymizeText } from '@/domain/privacy/pseudonymizer';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProtectedNames } from '@/store/privacy/privacySelectors';
 
 import { OutgoingText } from './OutgoingText';
@@ -24,21 +24,21 @@ export function OutgoingTextReview({ text, onAddName }: OutgoingTextReviewProps)
   return (
     <>
       {candidates.length > 0 && (
-        <Field label={translate('privacy.preview.candidates')}>
+        <Field label={getText('privacy.preview.candidates')}>
           <HStack wrap>
             {candidates.map((name) => (
               <Chip
                 key={name}
                 icon="add"
                 label={name}
-                accessibilityLabel={translate('privacy.preview.addCandidate', { name })}
+                accessibilityLabel={getText('privacy.preview.addCandidate', { name })}
                 onPress={() => onAddName(name)}
               />
             ))}
           </HStack>
         </Field>
       )}
-      <Field label={translate('privacy.preview.outgoingText')}>
+      <Field label={getText('privacy.preview.outgoingText')}>
         <OutgoingText text={pseudonymizeText(text, protectedNames)} />
       </Field>
     </>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { DeleteButton } from '@/components/DeleteButton';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface RemoveNameButtonProps {
   label: string;
@@ -20,9 +20,9 @@ export function RemoveNameButton({ label, name, onRemove }: RemoveNameButtonProp
       <ConfirmDialog
         isOpen={isDialogOpen}
         isDestructive
-        title={translate('privacy.names.removeTitle', { name })}
-        message={translate('privacy.names.removeMessage')}
-        confirmLabel={translate('common.remove')}
+        title={getText('privacy.names.removeTitle', { name })}
+        message={getText('privacy.names.removeMessage')}
+        confirmLabel={getText('common.remove')}
         onClose={() => setIsDialogOpen(false)}
         onConfirm={onRemove}
       />

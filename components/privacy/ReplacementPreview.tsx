@@ -7,7 +7,7 @@ import { TextLink } from '@/components/TextLink';
 import type { ProtectedName } from '@/domain/privacy/protectedName';
 import { findListedNames } from '@/domain/privacy/pseudonymizer';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProtectedNames } from '@/store/privacy/privacySelectors';
 
 import { AddNameSheet } from './AddNameSheet';
@@ -17,14 +17,14 @@ import { HighlightedCodeNames } from './HighlightedCodeNames';
 const MAX_VISIBLE_NAME_COUNT = 4;
 
 function describeReplacements(listedNames: readonly ProtectedName[]): string {
-  if (listedNames.length === 0) return translate('privacy.preview.none');
+  if (listedNames.length === 0) return getText('privacy.preview.none');
 
   const replacements = listedNames
     .slice(0, MAX_VISIBLE_NAME_COUNT)
-    .map(({ name, codeName }) => translate('privacy.preview.replacement', { name, codeName }));
+    .map(({ name, codeName }) => getText('privacy.preview.replacement', { name, codeName }));
   const remainingCount = listedNames.length - replacements.length;
   if (remainingCount > 0)
-    replacements.push(translate('privacy.preview.more', { count: remainingCount }));
+    replacements.push(getText('privacy.preview.more', { count: remainingCount }));
   return replacements.join(', ');
 }
 
@@ -49,7 +49,7 @@ export function ReplacementPreview({ text }: { text: string }): ReactElement | n
       <AppText variant="caption" flex>
         <HighlightedCodeNames text={describeReplacements(listedNames)} />
       </AppText>
-      <TextLink label={translate('privacy.preview.open')} onPress={() => setIsSheetOpen(true)} />
+      <TextLink label={getText('privacy.preview.open')} onPress={() => setIsSheetOpen(true)} />
       <AddNameSheet
         text={deferredText}
         isOpen={isSheetOpen}

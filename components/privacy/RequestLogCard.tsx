@@ -6,7 +6,7 @@ import { TextLink } from '@/components/TextLink';
 import { useTimeZone, useToday } from '@/context/ClockContext';
 import { getLocalTime, getLogicalDate } from '@/domain/time/zonedTime';
 import { formatRelativeDay, formatTime } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { RequestLogEntry } from '@/store/ai/requestLogSlice';
 
 import { HighlightedCodeNames } from './HighlightedCodeNames';
@@ -15,7 +15,7 @@ import { OutgoingText } from './OutgoingText';
 function getSummaryText({ payload }: RequestLogEntry): string {
   if ('transcript' in payload) return payload.transcript;
   if ('messages' in payload) return payload.messages.at(-1)?.text ?? '';
-  return translate('privacy.requestLog.stepSummary');
+  return getText('privacy.requestLog.stepSummary');
 }
 
 export function RequestLogCard({ entry }: { entry: RequestLogEntry }): ReactElement {
@@ -27,10 +27,10 @@ export function RequestLogCard({ entry }: { entry: RequestLogEntry }): ReactElem
   return (
     <Card gap="xxs">
       <AppText role="heading" variant="bodyStrong">
-        {translate(`privacy.requestLog.kinds.${entry.kind}`)}
+        {getText(`privacy.requestLog.kinds.${entry.kind}`)}
       </AppText>
       <AppText variant="caption">
-        {translate('privacy.requestLog.sentAt', {
+        {getText('privacy.requestLog.sentAt', {
           day: formatRelativeDay(getLogicalDate(sentAt, timeZone), today),
           time: formatTime(getLocalTime(sentAt, timeZone)),
         })}
@@ -40,7 +40,7 @@ export function RequestLogCard({ entry }: { entry: RequestLogEntry }): ReactElem
       </AppText>
       <TextLink
         icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        label={translate(isExpanded ? 'privacy.requestLog.collapse' : 'privacy.requestLog.expand')}
+        label={getText(isExpanded ? 'privacy.requestLog.collapse' : 'privacy.requestLog.expand')}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && <OutgoingText isJson text={JSON.stringify(entry.payload, null, 1)} />}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 import { setWellbeingConsent } from '@/store/profile/profileThunks';
 
@@ -25,9 +25,9 @@ export function WellbeingConsentRow(): ReactElement {
       />
       <ConfirmDialog
         isOpen={isRequestOpen}
-        title={translate('privacy.consents.wellbeing.grantTitle')}
-        message={translate('onboarding.wellbeing.consentDetail')}
-        confirmLabel={translate('onboarding.wellbeing.consent')}
+        title={getText('privacy.consents.wellbeing.grantTitle')}
+        message={getText('onboarding.wellbeing.consentDetail')}
+        confirmLabel={getText('onboarding.wellbeing.consent')}
         onClose={() => setIsRequestOpen(false)}
         onConfirm={() => dispatch(setWellbeingConsent(true))}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { CaseOptions } from '@/store/promotion/caseSelectors';
 
 const SWITCH_NAMES = [
@@ -20,14 +20,14 @@ interface CaseContentSwitchesProps {
 export function CaseContentSwitches({ options, onChange }: CaseContentSwitchesProps): ReactElement {
   return (
     <RowGroup
-      title={translate('promotion.export.contentsSection')}
-      footnote={translate('promotion.export.wellbeingNote')}
+      title={getText('promotion.export.contentsSection')}
+      footnote={getText('promotion.export.wellbeingNote')}
     >
       {SWITCH_NAMES.map((name) => (
         <SwitchRow
           key={name}
-          title={translate(`promotion.export.switches.${name}.title`)}
-          subtitle={translate(`promotion.export.switches.${name}.hint`)}
+          title={getText(`promotion.export.switches.${name}.title`)}
+          subtitle={getText(`promotion.export.switches.${name}.hint`)}
           isOn={options[name]}
           onChange={(isOn) => onChange({ [name]: isOn })}
         />

@@ -10,7 +10,7 @@ import {
   getRecentPeriod,
   PERIOD_MONTH_COUNTS,
 } from '@/domain/promotion/casePeriod';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface CasePeriodFieldsProps {
   period: CasePeriod;
@@ -29,10 +29,10 @@ export function CasePeriodFields({
   return (
     <VStack>
       <SegmentedControl
-        accessibilityLabel={translate('promotion.export.periodLabel')}
+        accessibilityLabel={getText('promotion.export.periodLabel')}
         options={PERIOD_MONTH_COUNTS.map((count) => ({
           value: count,
-          label: translate('promotion.export.months', { count }),
+          label: getText('promotion.export.months', { count }),
         }))}
         value={selectedMonthCount ?? null}
         onChange={(monthCount) => onChange(getRecentPeriod(today, monthCount))}
@@ -40,7 +40,7 @@ export function CasePeriodFields({
       <HStack gap="sm" align="flex-start">
         <VStack flex>
           <DateField
-            label={translate('promotion.export.firstDay')}
+            label={getText('promotion.export.firstDay')}
             value={firstDay}
             maxDay={lastDay}
             onChange={(day) => onChange({ firstDay: day })}
@@ -48,7 +48,7 @@ export function CasePeriodFields({
         </VStack>
         <VStack flex>
           <DateField
-            label={translate('promotion.export.lastDay')}
+            label={getText('promotion.export.lastDay')}
             value={lastDay}
             minDay={firstDay}
             maxDay={today}

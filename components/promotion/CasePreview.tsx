@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { type CaseOptions, selectPromotionCase } from '@/store/promotion/caseSelectors';
 import { getCaseText } from '@/store/promotion/caseThunks';
 
@@ -18,24 +18,24 @@ export function CasePreview({ options }: { options: CaseOptions }): ReactElement
   const [lines, setLines] = useState<string[] | null>(null);
 
   if (winCount === 0 && milestones.length === 0) {
-    return <Banner message={translate('promotion.export.emptyPeriod')} />;
+    return <Banner message={getText('promotion.export.emptyPeriod')} />;
   }
   return (
     <>
       <RowGroup>
         <Row
           icon="eye-outline"
-          title={translate('promotion.export.preview')}
-          subtitle={translate('promotion.export.contents', {
-            wins: translate('tools.wins.count', { count: winCount }),
-            milestones: translate('promotion.export.milestoneCount', { count: milestones.length }),
+          title={getText('promotion.export.preview')}
+          subtitle={getText('promotion.export.contents', {
+            wins: getText('tools.wins.count', { count: winCount }),
+            milestones: getText('promotion.export.milestoneCount', { count: milestones.length }),
           })}
           onPress={() => setLines(dispatch(getCaseText(options)).split('\n'))}
         />
       </RowGroup>
       <Sheet
         isOpen={lines !== null}
-        title={translate('promotion.title')}
+        title={getText('promotion.title')}
         isScrollable={false}
         onClose={() => setLines(null)}
       >

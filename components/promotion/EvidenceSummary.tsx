@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { getLevelLabel } from '@/content/career/ladders';
 import { hasEvidence, type SkillEvidence } from '@/domain/promotion/evidence';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 interface EvidenceSummaryProps {
@@ -22,12 +22,12 @@ export function EvidenceSummary({ targetLevel, skills }: EvidenceSummaryProps): 
   return (
     <Card
       variant="featured"
-      leadIn={translate('promotion.leadIn', { level: getLevelLabel(targetLevel, country) })}
-      title={translate('promotion.coverage', { coveredCount, skillCount })}
+      leadIn={getText('promotion.leadIn', { level: getLevelLabel(targetLevel, country) })}
+      title={getText('promotion.coverage', { coveredCount, skillCount })}
     >
       <ProgressBar ratio={coveredCount / skillCount} height={8} accessibilityLabel={null} />
       <AppText variant="secondary">
-        {translate(
+        {getText(
           coveredCount < skillCount ? 'promotion.coverageHint' : 'promotion.coverageCompleteHint',
         )}
       </AppText>

@@ -4,7 +4,7 @@ import { Row } from '@/components/Row';
 import { hasEvidence } from '@/domain/promotion/evidence';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectEvidence } from '@/store/promotion/evidenceSelectors';
 
 export function PromotionCaseRow(): ReactElement {
@@ -15,11 +15,11 @@ export function PromotionCaseRow(): ReactElement {
   return (
     <Row
       icon="document-text-outline"
-      title={translate('promotion.title')}
+      title={getText('promotion.title')}
       subtitle={
         coveredCount > 0
-          ? translate('promotion.coverage', { coveredCount, skillCount: skills.length })
-          : translate('promotion.description')
+          ? getText('promotion.coverage', { coveredCount, skillCount: skills.length })
+          : getText('promotion.description')
       }
       onPress={() => navigation.navigate('PromotionCase')}
     />

@@ -5,7 +5,7 @@ import { Row } from '@/components/Row';
 import type { SkillEvidence } from '@/domain/promotion/evidence';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Opens the skill's wins, or the win editor when it has none. */
 export function SkillEvidenceRow({ skillGap, wins }: SkillEvidence): ReactElement {
@@ -17,10 +17,10 @@ export function SkillEvidenceRow({ skillGap, wins }: SkillEvidence): ReactElemen
     return (
       <Row
         title={skill}
-        accessibilityLabel={translate('promotion.addEvidence', { skill })}
+        accessibilityLabel={getText('promotion.addEvidence', { skill })}
         trailing={
           <AppText variant="label" color="accent">
-            {translate('common.add')}
+            {getText('common.add')}
           </AppText>
         }
 
@@ -31,10 +31,10 @@ export function SkillEvidenceRow({ skillGap, wins }: SkillEvidence): ReactElemen
   return (
     <Row
       title={skill}
-      subtitle={translate('promotion.latestEvidence', {
+      subtitle={getText('promotion.latestEvidence', {
         day: formatDay(latestWin.date, 'withYear'),
       })}
-      value={translate('tools.wins.count', { count: wins.length })}
+      value={getText('tools.wins.count', { count: wins.length })}
       onPress={() => navigation.navigate('Wins', { skillGapId })}
     />
   );

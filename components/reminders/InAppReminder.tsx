@@ -5,7 +5,7 @@ import { useToday } from '@/context/ClockContext';
 import { useOpenReminder } from '@/hooks/reminders/useOpenReminder';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useLocalTime } from '@/hooks/useLocalTime';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectInAppReminderKind } from '@/store/reminders/remindersSelectors';
 import { dismissReminder } from '@/store/reminders/remindersSlice';
 
@@ -22,8 +22,8 @@ export function InAppReminder(): ReactElement | null {
   return (
     <PromptCard
       icon="notifications-outline"
-      title={translate(`reminders.inApp.${kind}.title`)}
-      message={translate(`reminders.inApp.${kind}.message`)}
+      title={getText(`reminders.inApp.${kind}.title`)}
+      message={getText(`reminders.inApp.${kind}.message`)}
       // The step is already on Home, so its reminder has nothing to open.
       onPress={kind === 'step' ? undefined : () => openReminder(kind)}
       onDismiss={() => dispatch(dismissReminder({ kind, day: today }))}

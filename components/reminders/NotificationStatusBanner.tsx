@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { useServices } from '@/context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import {
   selectHasEnabledReminder,
   selectHasSchedulingFailed,
@@ -24,15 +24,15 @@ export function NotificationStatusBanner(): ReactElement | null {
   if (!hasEnabledReminder || permission === null) return null;
 
   const permissionText = {
-    title: translate('reminders.permission.title'),
-    message: translate('reminders.permission.message'),
+    title: getText('reminders.permission.title'),
+    message: getText('reminders.permission.message'),
   };
   switch (permission) {
     case 'requestable':
       return (
         <Banner
           {...permissionText}
-          actionLabel={translate('reminders.permission.allow')}
+          actionLabel={getText('reminders.permission.allow')}
           onAction={() => dispatch(requestNotificationPermission())}
         />
       );
@@ -40,7 +40,7 @@ export function NotificationStatusBanner(): ReactElement | null {
       return (
         <Banner
           {...permissionText}
-          actionLabel={translate('reminders.permission.openSettings')}
+          actionLabel={getText('reminders.permission.openSettings')}
           onAction={() => links.openSystemSettings()}
         />
       );
@@ -50,8 +50,8 @@ export function NotificationStatusBanner(): ReactElement | null {
       return hasSchedulingFailed ? (
         <Banner
           tone="danger"
-          message={translate('reminders.permission.schedulingFailed')}
-          actionLabel={translate('common.retry')}
+          message={getText('reminders.permission.schedulingFailed')}
+          actionLabel={getText('common.retry')}
           onAction={() => dispatch(reconcileReminders())}
         />
       ) : null;

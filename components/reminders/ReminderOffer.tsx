@@ -9,7 +9,7 @@ import {
 } from '@/domain/reminders/reminderPreferences';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectIsReminderTopicDecided } from '@/store/reminders/remindersSelectors';
 import { disableReminders, enableReminders } from '@/store/reminders/remindersThunks';
 
@@ -25,10 +25,10 @@ export function ReminderOffer({ topic }: { topic: ReminderTopic }): ReactElement
   async function acceptOffer(): Promise<void> {
     const permission = await dispatch(enableReminders(kinds));
     showToast({
-      message: translate(
+      message: getText(
         permission === 'granted' ? 'reminders.offer.enabled' : 'reminders.offer.enabledInApp',
       ),
-      actionLabel: translate('reminders.offer.openSettings'),
+      actionLabel: getText('reminders.offer.openSettings'),
       onAction: () => navigation.navigate('ReminderSettings'),
     });
   }
@@ -37,8 +37,8 @@ export function ReminderOffer({ topic }: { topic: ReminderTopic }): ReactElement
   return (
     <PromptCard
       icon="notifications-outline"
-      title={translate('reminders.offer.accept')}
-      message={translate(`reminders.offer.${topic}`)}
+      title={getText('reminders.offer.accept')}
+      message={getText(`reminders.offer.${topic}`)}
       onPress={acceptOffer}
       onDismiss={() => dispatch(disableReminders(kinds))}
     />

@@ -6,7 +6,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { TimeField } from '@/components/TimeField';
 import type { ReminderKind } from '@/domain/reminders/reminderPreferences';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectReminderPreferences, setReminderTime } from '@/store/reminders/remindersSlice';
 import { disableReminders, enableReminders } from '@/store/reminders/remindersThunks';
 import { spacing } from '@/theme/spacing';
@@ -39,14 +39,14 @@ export function ReminderRow({ kind, title }: ReminderRowProps): ReactElement {
     <View>
       <SwitchRow
         icon={ICONS[kind]}
-        title={title ?? translate(`reminders.settings.kind.${kind}`)}
+        title={title ?? getText(`reminders.settings.kind.${kind}`)}
         isOn={preference.isEnabled}
         onChange={toggleReminder}
       />
       {preference.isEnabled && (
         <View style={styles.time}>
           <TimeField
-            label={translate(`reminders.settings.time.${kind}`)}
+            label={getText(`reminders.settings.time.${kind}`)}
             value={preference.time}
             onChange={(time) => dispatch(setReminderTime({ kind, time }))}
           />

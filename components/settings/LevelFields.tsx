@@ -6,7 +6,7 @@ import { TargetLevelField } from '@/components/onboarding/TargetLevelField';
 import { SectionHeader } from '@/components/SectionHeader';
 import { getTargetLevels } from '@/content/career/ladders';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function LevelFields({ form }: { form: ProfileForm }): ReactElement {
   const [currentLevel, country] = useWatch({
@@ -16,11 +16,11 @@ export function LevelFields({ form }: { form: ProfileForm }): ReactElement {
 
   return (
     <>
-      <SectionHeader title={translate('settings.profile.currentLevel')} />
+      <SectionHeader title={getText('settings.profile.currentLevel')} />
       <CurrentLevelField form={form} />
       {getTargetLevels(currentLevel, country).length > 0 && (
         <>
-          <SectionHeader title={translate('settings.profile.targetLevel')} />
+          <SectionHeader title={getText('settings.profile.targetLevel')} />
           <TargetLevelField form={form} />
         </>
       )}

@@ -7,7 +7,7 @@ import { useSession } from '@/context/SessionContext';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { formatDuration, formatTime } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 import { saveProfile } from '@/store/profile/profileThunks';
 
@@ -18,18 +18,18 @@ export function PlanningGroup(): ReactElement {
   const profile = useAppSelector(selectProfile);
 
   return (
-    <RowGroup title={translate('settings.planning.title')}>
+    <RowGroup title={getText('settings.planning.title')}>
       <SwitchRow
         icon="mic-outline"
-        title={translate('settings.planning.diaryMode')}
-        subtitle={translate('settings.planning.diaryModeSubtitle')}
+        title={getText('settings.planning.diaryMode')}
+        subtitle={getText('settings.planning.diaryModeSubtitle')}
         isOn={profile.mode === 'diary'}
         onChange={(isOn) => dispatch(saveProfile({ mode: isOn ? 'diary' : 'planner' }))}
       />
       <Row
         icon="time-outline"
-        title={translate('settings.planning.workingDay')}
-        subtitle={translate('settings.planning.workingDaySubtitle', {
+        title={getText('settings.planning.workingDay')}
+        subtitle={getText('settings.planning.workingDaySubtitle', {
           start: formatTime(profile.focusStart),
           end: formatTime(profile.focusEnd),
           capacity: formatDuration(profile.dailyCapacityMin),
@@ -39,16 +39,16 @@ export function PlanningGroup(): ReactElement {
       {!isDemo && (
         <Row
           icon="calendar-outline"
-          title={translate('settings.planning.calendar')}
-          subtitle={translate('settings.planning.calendarSubtitle')}
+          title={getText('settings.planning.calendar')}
+          subtitle={getText('settings.planning.calendarSubtitle')}
           onPress={() => navigation.navigate('CalendarSettings')}
         />
       )}
       {!isDemo && (
         <Row
           icon="notifications-outline"
-          title={translate('settings.planning.reminders')}
-          subtitle={translate('settings.planning.remindersSubtitle')}
+          title={getText('settings.planning.reminders')}
+          subtitle={getText('settings.planning.remindersSubtitle')}
           onPress={() => navigation.navigate('ReminderSettings')}
         />
       )}

@@ -7,7 +7,7 @@ import { PqeField } from '@/components/onboarding/PqeField';
 import { ProfessionField } from '@/components/onboarding/ProfessionField';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function ProfessionFields({ form }: { form: ProfileForm }): ReactElement {
   const isLawyer = useWatch({ control: form.control, name: 'profession' }) === 'lawyer';
@@ -19,12 +19,12 @@ export function ProfessionFields({ form }: { form: ProfileForm }): ReactElement 
         <PqeField form={form} />
       ) : (
         <>
-          <SectionHeader title={translate('settings.profile.ladder')} />
+          <SectionHeader title={getText('settings.profile.ladder')} />
           <LadderField form={form} />
         </>
       )}
       <SectionHeader
-        title={translate(`settings.profile.areas.${isLawyer ? 'lawyer' : 'consultant'}`)}
+        title={getText(`settings.profile.areas.${isLawyer ? 'lawyer' : 'consultant'}`)}
       />
       <AreasField form={form} />
     </>

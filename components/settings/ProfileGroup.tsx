@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { getCountryName } from '@/content/countries';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 export function ProfileGroup(): ReactElement {
@@ -14,25 +14,25 @@ export function ProfileGroup(): ReactElement {
   const profile = useAppSelector(selectProfile);
 
   return (
-    <RowGroup title={translate('settings.profile.title')}>
+    <RowGroup title={getText('settings.profile.title')}>
       <Row
         icon="briefcase-outline"
-        title={translate('settings.profile.profession')}
-        subtitle={translate('settings.profile.professionSubtitle', {
-          profession: translate(`onboarding.profession.${profile.profession}.title`),
+        title={getText('settings.profile.profession')}
+        subtitle={getText('settings.profile.professionSubtitle', {
+          profession: getText(`onboarding.profession.${profile.profession}.title`),
           areas: [...profile.practiceAreas, ...profile.focusAreas].join(', '),
         })}
         onPress={() => navigation.navigate('ProfileSettings', { section: 'profession' })}
       />
       <Row
         icon="trending-up-outline"
-        title={translate('settings.profile.levels')}
+        title={getText('settings.profile.levels')}
         subtitle={formatLevelPair(profile, profile.country)}
         onPress={() => navigation.navigate('ProfileSettings', { section: 'levels' })}
       />
       <Row
         icon="globe-outline"
-        title={translate('settings.profile.country')}
+        title={getText('settings.profile.country')}
         subtitle={getCountryName(profile.country)}
         onPress={() => navigation.navigate('ProfileSettings', { section: 'country' })}
       />

@@ -9,7 +9,7 @@ import { useIsSubscribed } from '@/hooks/billing/useIsSubscribed';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { STORE_SUBSCRIPTIONS_URL } from '@/services/account/storeSubscriptionsUrl';
 import { selectSubscription } from '@/store/billing/billingSelectors';
 
@@ -25,8 +25,8 @@ export function SubscriptionRow(): ReactElement {
       <Row
         icon="card-outline"
         iconColor="warning"
-        title={translate('billing.title')}
-        subtitle={translate('settings.service.ended')}
+        title={getText('billing.title')}
+        subtitle={getText('settings.service.ended')}
         onPress={() => navigation.navigate('Paywall')}
       />
     );
@@ -34,9 +34,9 @@ export function SubscriptionRow(): ReactElement {
   return (
     <Row
       icon="card-outline"
-      title={translate('billing.title')}
-      subtitle={translate('settings.service.active', {
-        term: translate(`billing.terms.${subscription.term}`),
+      title={getText('billing.title')}
+      subtitle={getText('settings.service.active', {
+        term: getText(`billing.terms.${subscription.term}`),
         day: formatDay(getLogicalDate(new Date(subscription.expiresAt), timeZone), 'withYear'),
       })}
       hasChevron={false}

@@ -10,17 +10,17 @@ import { isSponsorOverdue } from '@/domain/sponsors/contactSchedule';
 import type { Sponsor } from '@/domain/sponsors/schemas';
 import { countDaysBetween } from '@/domain/time/days';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { saveRecord } from '@/store/records/recordActions';
 
 function describeLastContact(lastContactOn: string | null, today: string): string {
-  if (lastContactOn === null) return translate('sponsors.contact.never');
+  if (lastContactOn === null) return getText('sponsors.contact.never');
 
   // The count is negative after travelling west on the day of the contact.
   const dayCount = countDaysBetween(lastContactOn, today);
   return dayCount > 0
-    ? translate('sponsors.contact.daysAgo', { count: dayCount })
-    : translate('sponsors.contact.today');
+    ? getText('sponsors.contact.daysAgo', { count: dayCount })
+    : getText('sponsors.contact.today');
 }
 
 export function LastContactRow({ sponsor }: { sponsor: Sponsor }): ReactElement {
@@ -34,8 +34,8 @@ export function LastContactRow({ sponsor }: { sponsor: Sponsor }): ReactElement 
   function recordContact(): void {
     dispatch(saveRecord('sponsors', id, { lastContactOn: today }));
     showToast({
-      message: translate('sponsors.contact.recorded'),
-      actionLabel: translate('common.undo'),
+      message: getText('sponsors.contact.recorded'),
+      actionLabel: getText('common.undo'),
       onAction: () => dispatch(saveRecord('sponsors', id, { lastContactOn })),
     });
   }
@@ -48,8 +48,8 @@ export function LastContactRow({ sponsor }: { sponsor: Sponsor }): ReactElement 
       </AppText>
       {lastContactOn !== today && (
         <TextLink
-          label={translate('sponsors.contact.record')}
-          accessibilityLabel={translate('sponsors.contact.recordFor', { name })}
+          label={getText('sponsors.contact.record')}
+          accessibilityLabel={getText('sponsors.contact.recordFor', { name })}
           onPress={recordContact}
         />
       )}

@@ -8,7 +8,7 @@ import { useToday } from '@/context/ClockContext';
 import { CONTACT_INTERVAL_DAYS } from '@/domain/sponsors/contactSchedule';
 import { SPONSOR_ROLES, SPONSOR_STANCES } from '@/domain/sponsors/schemas';
 import type { SponsorFormInput } from '@/hooks/sponsors/useSponsorEditor';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Needs the sponsor editor's `FormProvider`. */
 export function RelationshipFields(): ReactElement {
@@ -22,14 +22,14 @@ export function RelationshipFields(): ReactElement {
         name="role"
         render={({ field }) => (
           <ChipGroup
-            label={translate('sponsors.editor.role')}
-            hint={translate('sponsors.editor.roleHint', {
-              description: translate(`sponsors.roleHints.${field.value}`),
+            label={getText('sponsors.editor.role')}
+            hint={getText('sponsors.editor.roleHint', {
+              description: getText(`sponsors.roleHints.${field.value}`),
               dayCount: CONTACT_INTERVAL_DAYS[field.value],
             })}
             options={SPONSOR_ROLES.map((value) => ({
               value,
-              label: translate(`sponsors.roles.${value}`),
+              label: getText(`sponsors.roles.${value}`),
             }))}
             selected={field.value}
             onSelect={field.onChange}
@@ -41,10 +41,10 @@ export function RelationshipFields(): ReactElement {
         name="stance"
         render={({ field }) => (
           <ChipGroup
-            label={translate('sponsors.editor.stance')}
+            label={getText('sponsors.editor.stance')}
             options={SPONSOR_STANCES.map((value) => ({
               value,
-              label: translate(`sponsors.stances.${value}`),
+              label: getText(`sponsors.stances.${value}`),
             }))}
             selected={field.value}
             onSelect={field.onChange}
@@ -56,7 +56,7 @@ export function RelationshipFields(): ReactElement {
         name="lastContactOn"
         render={({ field }) => (
           <DateField
-            label={translate('sponsors.editor.lastContact')}
+            label={getText('sponsors.editor.lastContact')}
             value={field.value}
             maxDay={today}
             onChange={field.onChange}
@@ -67,8 +67,8 @@ export function RelationshipFields(): ReactElement {
       <FormTextField
         control={control}
         name="nextRequest"
-        label={translate('sponsors.editor.nextRequest')}
-        placeholder={translate('sponsors.editor.nextRequestPlaceholder')}
+        label={getText('sponsors.editor.nextRequest')}
+        placeholder={getText('sponsors.editor.nextRequestPlaceholder')}
         multiline
         minLines={2}
       />

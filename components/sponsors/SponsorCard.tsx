@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { RecordSyncMarker } from '@/components/sync/RecordSyncMarker';
 import { VStack } from '@/components/VStack';
 import type { Sponsor, SponsorStance } from '@/domain/sponsors/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { Tone } from '@/theme/colors';
 
 import { LastContactRow } from './LastContactRow';
@@ -35,10 +35,10 @@ export function SponsorCard({ sponsor, onEdit }: SponsorCardProps): ReactElement
             {sponsor.name}
           </AppText>
           <HStack wrap>
-            <Badge label={translate(`sponsors.roles.${sponsor.role}`)} />
+            <Badge label={getText(`sponsors.roles.${sponsor.role}`)} />
             <Badge
               tone={STANCE_TONES[sponsor.stance]}
-              label={translate(`sponsors.stances.${sponsor.stance}`)}
+              label={getText(`sponsors.stances.${sponsor.stance}`)}
             />
             <RecordSyncMarker collection="sponsors" id={sponsor.id} />
           </HStack>
@@ -46,13 +46,13 @@ export function SponsorCard({ sponsor, onEdit }: SponsorCardProps): ReactElement
         <IconButton
           icon="create-outline"
           color="textSecondary"
-          accessibilityLabel={translate('sponsors.edit', { name: sponsor.name })}
+          accessibilityLabel={getText('sponsors.edit', { name: sponsor.name })}
           onPress={onEdit}
         />
       </HStack>
       {sponsor.nextRequest !== '' && (
         <AppText numberOfLines={4}>
-          {translate('sponsors.nextRequest', { request: sponsor.nextRequest })}
+          {getText('sponsors.nextRequest', { request: sponsor.nextRequest })}
         </AppText>
       )}
       <LastContactRow sponsor={sponsor} />

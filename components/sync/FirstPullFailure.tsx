@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useSession } from '@/context/SessionContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { syncRecords } from '@/store/sync/syncThunks';
 
 export function FirstPullFailure({ isOnline }: { isOnline: boolean }): ReactElement {
@@ -15,14 +15,14 @@ export function FirstPullFailure({ isOnline }: { isOnline: boolean }): ReactElem
     <EmptyState
       icon="cloud-offline-outline"
       tone="warning"
-      title={translate('sync.firstPull.failedTitle')}
-      message={translate(isOnline ? 'sync.firstPull.failed' : 'sync.firstPull.offline')}
-      actionLabel={translate('common.retry')}
+      title={getText('sync.firstPull.failedTitle')}
+      message={getText(isOnline ? 'sync.firstPull.failed' : 'sync.firstPull.offline')}
+      actionLabel={getText('common.retry')}
       onAction={() => void dispatch(syncRecords())}
     >
       <Button
         variant="ghost"
-        label={translate('sync.firstPull.signOut')}
+        label={getText('sync.firstPull.signOut')}
         onPress={() => void signOut()}
       />
     </EmptyState>

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { VStack } from '@/components/VStack';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatNumber } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { colors } from '@/theme/colors';
 import { sizes } from '@/theme/spacing';
 
@@ -19,20 +19,20 @@ export function FirstPullProgress(): ReactElement {
   return (
     <EmptyState
       icon="cloud-download-outline"
-      title={translate('sync.firstPull.title')}
-      message={translate('sync.firstPull.message')}
+      title={getText('sync.firstPull.title')}
+      message={getText('sync.firstPull.message')}
     >
       <VStack style={styles.progress}>
         {documentCount === 0 ? (
-          <ActivityIndicator aria-label={translate('common.loading')} color={colors.accent} />
+          <ActivityIndicator aria-label={getText('common.loading')} color={colors.accent} />
         ) : (
           <>
             <ProgressBar
               ratio={completedRatio}
-              accessibilityLabel={translate('sync.firstPull.progressLabel')}
+              accessibilityLabel={getText('sync.firstPull.progressLabel')}
             />
             <AppText variant="secondary" align="center">
-              {translate('sync.firstPull.progress', {
+              {getText('sync.firstPull.progress', {
                 count: documentCount,
                 formattedCount: formatNumber(documentCount),
               })}

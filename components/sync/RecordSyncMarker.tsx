@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/Badge';
 import { useSession } from '@/context/SessionContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { RecordReference } from '@/store/records/outboxSlice';
 import { selectRecordSyncState } from '@/store/sync/syncSelectors';
 
@@ -15,8 +15,8 @@ export function RecordSyncMarker({ collection, id }: RecordReference): ReactElem
   if (isDemo || syncState === null) return null;
 
   return syncState === 'refused' ? (
-    <Badge tone="warning" icon="alert-circle-outline" label={translate('sync.notSynced')} />
+    <Badge tone="warning" icon="alert-circle-outline" label={getText('sync.notSynced')} />
   ) : (
-    <Badge icon="cloud-upload-outline" label={translate('sync.pending')} />
+    <Badge icon="cloud-upload-outline" label={getText('sync.pending')} />
   );
 }

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Banner } from '@/components/Banner';
 import { Screen } from '@/components/Screen';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface StorageRecoveryProps {
   loadStatus: 'failed' | 'newer_version';
@@ -34,28 +34,28 @@ export function StorageRecovery({
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"
-        title={translate(`sync.recovery.${loadStatus}.title`)}
-        message={translate(`sync.recovery.${loadStatus}.message`)}
-        actionLabel={translate('common.retry')}
+        title={getText(`sync.recovery.${loadStatus}.title`)}
+        message={getText(`sync.recovery.${loadStatus}.message`)}
+        actionLabel={getText('common.retry')}
         isBusy={attemptStatus === 'running'}
         onAction={() => void runAttempt(onRetry)}
       >
         <Button
           variant="ghost"
-          label={translate('sync.recovery.reset')}
+          label={getText('sync.recovery.reset')}
           isDisabled={attemptStatus === 'running'}
           onPress={() => setIsResetDialogOpen(true)}
         />
         {attemptStatus === 'settled' && (
-          <Banner tone="danger" message={translate('sync.recovery.attemptFailed')} />
+          <Banner tone="danger" message={getText('sync.recovery.attemptFailed')} />
         )}
       </EmptyState>
       <ConfirmDialog
         isDestructive
         isOpen={isResetDialogOpen}
-        title={translate('sync.recovery.resetTitle')}
-        message={translate('sync.recovery.resetMessage')}
-        confirmLabel={translate('sync.recovery.resetConfirm')}
+        title={getText('sync.recovery.resetTitle')}
+        message={getText('sync.recovery.resetMessage')}
+        confirmLabel={getText('sync.recovery.resetConfirm')}
         onClose={() => setIsResetDialogOpen(false)}
         onConfirm={() => void runAttempt(onReset)}
       />

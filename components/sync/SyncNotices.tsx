@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { useSession } from '@/context/SessionContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { flushStorage } from '@/store/persistence/persistenceThunks';
 import { selectRefusedCount, selectSyncNotice } from '@/store/sync/syncSelectors';
 import { syncRecords } from '@/store/sync/syncThunks';
@@ -22,9 +22,9 @@ export function SyncNotices(): ReactElement | null {
       return (
         <Banner
           tone="danger"
-          title={translate('sync.notices.writeFailedTitle')}
-          message={translate('sync.notices.writeFailed')}
-          actionLabel={translate('common.retry')}
+          title={getText('sync.notices.writeFailedTitle')}
+          message={getText('sync.notices.writeFailed')}
+          actionLabel={getText('common.retry')}
           onAction={() => void dispatch(flushStorage())}
         />
       );
@@ -33,15 +33,15 @@ export function SyncNotices(): ReactElement | null {
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"
-          message={translate('sync.notices.offline')}
+          message={getText('sync.notices.offline')}
         />
       );
     case 'refused':
       return (
         <Banner
-          title={translate('sync.notSynced')}
-          message={translate('sync.notices.refused', { count: refusedCount })}
-          actionLabel={translate('common.retry')}
+          title={getText('sync.notSynced')}
+          message={getText('sync.notices.refused', { count: refusedCount })}
+          actionLabel={getText('common.retry')}
           onAction={() => void dispatch(syncRecords())}
         />
       );
@@ -50,8 +50,8 @@ export function SyncNotices(): ReactElement | null {
         <Banner
           tone="neutral"
           icon="cloud-offline-outline"
-          message={translate('sync.notices.unreachable')}
-          actionLabel={translate('common.retry')}
+          message={getText('sync.notices.unreachable')}
+          actionLabel={getText('common.retry')}
           onAction={() => void dispatch(syncRecords())}
         />
       );

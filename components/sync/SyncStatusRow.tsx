@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Row } from '@/components/Row';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectSyncSummary, selectUnsyncedCount } from '@/store/sync/syncSelectors';
 import { syncRecords } from '@/store/sync/syncThunks';
 
@@ -24,8 +24,8 @@ export function SyncStatusRow(): ReactElement {
   return (
     <Row
       {...ICON_PROPS_BY_SUMMARY[summary]}
-      title={translate('sync.status.title')}
-      subtitle={translate(`sync.status.${summary}`, { count: unsyncedCount })}
+      title={getText('sync.status.title')}
+      subtitle={getText(`sync.status.${summary}`, { count: unsyncedCount })}
       hasChevron={false}
       onPress={() => void dispatch(syncRecords())}
     />

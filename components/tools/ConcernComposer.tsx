@@ -6,7 +6,7 @@ import { TextField } from '@/components/TextField';
 import { type ConcernItem, concernItemSchema } from '@/domain/tools/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDraft } from '@/hooks/useDraft';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { getValidationMessage } from '@/i18n/validationMessages';
 import { addConcernItem } from '@/store/tools/concernThunks';
 
@@ -28,8 +28,8 @@ export function ConcernComposer({ list }: Pick<ConcernItem, 'list'>): ReactEleme
 
   return (
     <TextField
-      label={translate(`tools.concerns.lists.${list}.fieldLabel`)}
-      placeholder={translate(`tools.concerns.lists.${list}.fieldLabel`)}
+      label={getText(`tools.concerns.lists.${list}.fieldLabel`)}
+      placeholder={getText(`tools.concerns.lists.${list}.fieldLabel`)}
       isLabelHidden
       value={text}
       error={error}
@@ -41,7 +41,7 @@ export function ConcernComposer({ list }: Pick<ConcernItem, 'list'>): ReactEleme
         <IconButton
           icon="add"
           variant={isBlank ? 'plain' : 'accent'}
-          accessibilityLabel={translate(`tools.concerns.lists.${list}.addLabel`)}
+          accessibilityLabel={getText(`tools.concerns.lists.${list}.addLabel`)}
           isDisabled={isBlank || error !== undefined}
           onPress={submitItem}
         />

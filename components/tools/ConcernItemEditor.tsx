@@ -10,7 +10,7 @@ import { type ConcernItem, concernItemSchema } from '@/domain/tools/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { saveRecord } from '@/store/records/recordActions';
 import { addConcernItem, moveConcernItem } from '@/store/tools/concernThunks';
 
@@ -45,7 +45,7 @@ export function ConcernItemEditor({
 
   function copyItem({ text }: Pick<ConcernItem, 'text'>): void {
     dispatch(addConcernItem(item.list, text));
-    showToast({ message: translate('tools.concerns.carriedOver') });
+    showToast({ message: getText('tools.concerns.carriedOver') });
     onClose();
   }
 
@@ -53,7 +53,7 @@ export function ConcernItemEditor({
     deleteWithUndo({
       collection: 'concernItems',
       id: item.id,
-      message: translate('tools.concerns.deleted'),
+      message: getText('tools.concerns.deleted'),
     });
     onClose();
   }
@@ -61,34 +61,34 @@ export function ConcernItemEditor({
   return (
     <Sheet
       isOpen
-      title={translate(`tools.concerns.lists.${item.list}.title`)}
+      title={getText(`tools.concerns.lists.${item.list}.title`)}
       hasUnsavedChanges={isDirty}
       onClose={onClose}
       footer={
         <HStack>
-          <Button label={translate('common.remove')} variant="danger" flex onPress={deleteItem} />
-          <Button label={translate('common.save')} flex onPress={handleSubmit(saveItem)} />
+          <Button label={getText('common.remove')} variant="danger" flex onPress={deleteItem} />
+          <Button label={getText('common.save')} flex onPress={handleSubmit(saveItem)} />
         </HStack>
       }
     >
       <FormTextField
         control={control}
         name="text"
-        label={translate('tools.concerns.itemLabel')}
+        label={getText('tools.concerns.itemLabel')}
         isLabelHidden
         multiline
         minLines={2}
       />
       {isCurrentMonth ? (
         <Button
-          label={translate(`tools.concerns.lists.${item.list}.moveLabel`)}
+          label={getText(`tools.concerns.lists.${item.list}.moveLabel`)}
           icon="swap-vertical"
           variant="neutral"
           onPress={handleSubmit(moveItem)}
         />
       ) : (
         <Button
-          label={translate('tools.concerns.carryOver')}
+          label={getText('tools.concerns.carryOver')}
           icon="copy-outline"
           variant="neutral"
           onPress={handleSubmit(copyItem)}

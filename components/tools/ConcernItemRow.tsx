@@ -8,7 +8,7 @@ import { RecordSyncMarker } from '@/components/sync/RecordSyncMarker';
 import type { ConcernItem } from '@/domain/tools/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { moveConcernItem } from '@/store/tools/concernThunks';
 import { colors } from '@/theme/colors';
 import { opacities, sizes, spacing } from '@/theme/spacing';
@@ -38,17 +38,17 @@ export function ConcernItemRow({ item, hasShortcut, onPress }: ConcernItemRowPro
       </Pressable>
       {hasShortcut && list === 'concerns' && (
         <TextLink
-          label={translate('tools.concerns.move')}
+          label={getText('tools.concerns.move')}
           icon="arrow-down"
-          accessibilityLabel={translate('tools.concerns.moveItem', { text })}
+          accessibilityLabel={getText('tools.concerns.moveItem', { text })}
           onPress={() => dispatch(moveConcernItem(item))}
         />
       )}
       {hasShortcut && list === 'influence' && (
         <TextLink
-          label={translate('tools.concerns.plan')}
+          label={getText('tools.concerns.plan')}
           icon="calendar-outline"
-          accessibilityLabel={translate('tools.concerns.planItem', { text })}
+          accessibilityLabel={getText('tools.concerns.planItem', { text })}
           onPress={() => navigation.navigate('TaskEditor', { title: text })}
         />
       )}

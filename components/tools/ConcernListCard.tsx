@@ -7,7 +7,7 @@ import { ConcernComposer } from '@/components/tools/ConcernComposer';
 import { ConcernItemRow } from '@/components/tools/ConcernItemRow';
 import type { ConcernItem } from '@/domain/tools/schemas';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectConcernItems } from '@/store/tools/concernSelectors';
 
 interface ConcernListCardProps {
@@ -34,13 +34,13 @@ export function ConcernListCard({
           variant="cardTitle"
           color={list === 'influence' ? 'accent' : 'textPrimary'}
         >
-          {translate(`tools.concerns.lists.${list}.title`)}
+          {getText(`tools.concerns.lists.${list}.title`)}
         </AppText>
         {isCurrentMonth && (
-          <AppText variant="secondary">{translate(`tools.concerns.lists.${list}.hint`)}</AppText>
+          <AppText variant="secondary">{getText(`tools.concerns.lists.${list}.hint`)}</AppText>
         )}
         {!isCurrentMonth && items.length === 0 && (
-          <AppText variant="secondary">{translate('tools.concerns.pastListEmpty')}</AppText>
+          <AppText variant="secondary">{getText('tools.concerns.pastListEmpty')}</AppText>
         )}
       </VStack>
       {items.length > 0 && (

@@ -8,7 +8,7 @@ import { getMonth } from '@/domain/time/days';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectConcernItems } from '@/store/tools/concernSelectors';
 
 export function ConcernSummaryCard(): ReactElement {
@@ -22,18 +22,18 @@ export function ConcernSummaryCard(): ReactElement {
     <Card
       variant="featured"
       leadIn={formatDay(today, 'monthYear')}
-      title={translate('tools.concerns.title')}
+      title={getText('tools.concerns.title')}
     >
       <AppText variant="secondary">
         {isStarted
-          ? translate('tools.concerns.summary', {
+          ? getText('tools.concerns.summary', {
               concernCount,
               influenceCount: items.length - concernCount,
             })
-          : translate('tools.concerns.intro')}
+          : getText('tools.concerns.intro')}
       </AppText>
       <Button
-        label={translate(isStarted ? 'tools.concerns.open' : 'tools.concerns.start')}
+        label={getText(isStarted ? 'tools.concerns.open' : 'tools.concerns.start')}
         onPress={() => navigation.navigate('ConcernSheet')}
       />
     </Card>

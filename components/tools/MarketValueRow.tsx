@@ -6,7 +6,7 @@ import { findSalaryBand } from '@/content/salaryMarkets';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatSalaryRange } from '@/i18n/formatSalary';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectProfile } from '@/store/profile/profileSelectors';
 
 export function MarketValueRow(): ReactElement {
@@ -18,9 +18,9 @@ export function MarketValueRow(): ReactElement {
   return (
     <Row
       icon="stats-chart-outline"
-      title={translate('tools.market.title')}
+      title={getText('tools.market.title')}
       subtitle={
-        band ? translate('tools.market.summary', { level, range: formatSalaryRange(band) }) : level
+        band ? getText('tools.market.summary', { level, range: formatSalaryRange(band) }) : level
       }
       onPress={() => navigation.navigate('MarketValue')}
     />

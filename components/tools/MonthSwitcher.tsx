@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { IconButton } from '@/components/IconButton';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface MonthSwitcherProps {
   /** `YYYY-MM`, oldest first. */
@@ -21,7 +21,7 @@ export function MonthSwitcher({ months, month, onChange }: MonthSwitcherProps): 
     <HStack>
       <IconButton
         icon="chevron-back"
-        accessibilityLabel={translate('tools.concerns.earlierMonth')}
+        accessibilityLabel={getText('tools.concerns.earlierMonth')}
         isDisabled={!earlierMonth}
         onPress={() => onChange(earlierMonth ?? month)}
       />
@@ -30,7 +30,7 @@ export function MonthSwitcher({ months, month, onChange }: MonthSwitcherProps): 
       </AppText>
       <IconButton
         icon="chevron-forward"
-        accessibilityLabel={translate('tools.concerns.laterMonth')}
+        accessibilityLabel={getText('tools.concerns.laterMonth')}
         isDisabled={!laterMonth}
         onPress={() => onChange(laterMonth ?? month)}
       />

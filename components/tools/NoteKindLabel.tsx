@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { HStack } from '@/components/HStack';
 import { Icon, type IconName } from '@/components/Icon';
 import type { NoteCard } from '@/domain/tools/notes';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { ColorName } from '@/theme/colors';
 
 const APPEARANCE_BY_KIND: Record<NoteCard['kind'], { icon: IconName; color: ColorName }> = {
@@ -26,13 +26,13 @@ export function NoteKindLabel({
   children,
 }: NoteKindLabelProps): ReactElement {
   const { icon, color } = APPEARANCE_BY_KIND[kind];
-  const label = translate(`tools.notes.kinds.${kind}`);
+  const label = getText(`tools.notes.kinds.${kind}`);
 
   return (
     <HStack>
       <Icon name={icon} size={15} color={color} />
       <AppText variant="captionStrong" color={color} flex>
-        {isAiGenerated ? translate('tools.notes.aiKind', { kind: label }) : label}
+        {isAiGenerated ? getText('tools.notes.aiKind', { kind: label }) : label}
       </AppText>
       {children}
     </HStack>

@@ -11,7 +11,7 @@ import { type LevelMarker, SalaryLevelRow } from '@/components/tools/SalaryLevel
 import type { LevelSalary } from '@/content/salaryMarkets';
 import type { Profile } from '@/domain/profile/schemas';
 import { formatSalary } from '@/i18n/formatSalary';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 const AXIS_HEIGHT = 16;
 
@@ -39,7 +39,7 @@ export function SalaryChart({
 
   return (
     <Card
-      leadIn={translate('tools.market.chartTitle', { year: highestBand.year })}
+      leadIn={getText('tools.market.chartTitle', { year: highestBand.year })}
       title={description}
     >
       <View aria-hidden>
@@ -65,7 +65,7 @@ export function SalaryChart({
         />
       ))}
       <Divider />
-      <AppText variant="caption">{translate('tools.market.legend')}</AppText>
+      <AppText variant="caption">{getText('tools.market.legend')}</AppText>
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import type { LevelSalary } from '@/content/salaryMarkets';
 import type { Profile } from '@/domain/profile/schemas';
 import { calculateIncreasePercent } from '@/domain/tools/salaryBand';
 import { formatSalary } from '@/i18n/formatSalary';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 interface SalaryComparisonProps extends Pick<Profile, 'currentLevel' | 'targetLevel'> {
   levelSalaries: readonly LevelSalary[];
@@ -25,16 +25,16 @@ export function SalaryComparison({
   return (
     <HStack gap="sm" align="stretch">
       <StatTile
-        label={translate('tools.market.currentMedian')}
+        label={getText('tools.market.currentMedian')}
         value={formatSalary(current.band.median, current.band.currency)}
         caption={current.level.label}
         color="accent"
       />
       {target?.band && (
         <StatTile
-          label={translate('tools.market.targetMedian')}
+          label={getText('tools.market.targetMedian')}
           value={formatSalary(target.band.median, target.band.currency)}
-          caption={translate('tools.market.increase', {
+          caption={getText('tools.market.increase', {
             level: target.level.label,
             percent: calculateIncreasePercent(current.band, target.band),
           })}

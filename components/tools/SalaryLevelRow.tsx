@@ -7,7 +7,7 @@ import { VStack } from '@/components/VStack';
 import { SalaryBandBar } from '@/components/tools/SalaryBandBar';
 import type { LevelSalary } from '@/content/salaryMarkets';
 import { formatSalary, formatSalaryRange } from '@/i18n/formatSalary';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export type LevelMarker = 'current' | 'target';
 
@@ -20,7 +20,7 @@ interface SalaryLevelRowProps extends LevelSalary {
 
 export function SalaryLevelRow({ level, band, ticks, marker }: SalaryLevelRowProps): ReactElement {
   const medianHint = band
-    ? translate('tools.market.median', { amount: formatSalary(band.median, band.currency) })
+    ? getText('tools.market.median', { amount: formatSalary(band.median, band.currency) })
     : undefined;
 
   return (
@@ -31,11 +31,11 @@ export function SalaryLevelRow({ level, band, ticks, marker }: SalaryLevelRowPro
             {level.label}
           </AppText>
           {marker && (
-            <Badge label={translate(`tools.market.${marker}`)} tone={TONE_BY_MARKER[marker]} />
+            <Badge label={getText(`tools.market.${marker}`)} tone={TONE_BY_MARKER[marker]} />
           )}
         </HStack>
         <AppText variant={marker ? 'label' : 'secondary'}>
-          {band ? formatSalaryRange(band) : translate('tools.market.profitShare')}
+          {band ? formatSalaryRange(band) : getText('tools.market.profitShare')}
         </AppText>
       </HStack>
       {band ? (
@@ -45,7 +45,7 @@ export function SalaryLevelRow({ level, band, ticks, marker }: SalaryLevelRowPro
           color={marker ? TONE_BY_MARKER[marker] : 'textMuted'}
         />
       ) : (
-        <AppText variant="caption">{translate('tools.market.profitShareNote')}</AppText>
+        <AppText variant="caption">{getText('tools.market.profitShareNote')}</AppText>
       )}
     </VStack>
   );

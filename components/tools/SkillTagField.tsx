@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ChipGroup } from '@/components/ChipGroup';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 
 interface SkillTagFieldProps {
@@ -30,8 +30,8 @@ export function SkillTagField({
 
   return (
     <ChipGroup
-      label={translate('tools.winEditor.skillsLabel')}
-      hint={translate('tools.winEditor.skillsHint')}
+      label={getText('tools.winEditor.skillsLabel')}
+      hint={getText('tools.winEditor.skillsHint')}
       options={skillGaps.map(({ id, skill }) => ({ value: id, label: skill }))}
       selected={skillGapIds}
       error={error}

@@ -5,7 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { NoteKindLabel } from '@/components/tools/NoteKindLabel';
 import type { CoachStep } from '@/domain/coach/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { Tone } from '@/theme/colors';
 
 const TONE_BY_STATE: Partial<Record<CoachStep['state'], Tone>> = {
@@ -18,7 +18,7 @@ export function StepNote({ step }: { step: CoachStep }): ReactElement {
     <Card gap="xs">
       <NoteKindLabel kind="step" isAiGenerated={step.provenance === 'ai'}>
         <Badge
-          label={translate(`tools.notes.stepStates.${step.state}`)}
+          label={getText(`tools.notes.stepStates.${step.state}`)}
           tone={TONE_BY_STATE[step.state]}
         />
       </NoteKindLabel>

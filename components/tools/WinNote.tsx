@@ -11,7 +11,7 @@ import { resolveSkillIds } from '@/domain/promotion/evidence';
 import type { Win } from '@/domain/tools/schemas';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 import { selectSkillIdMap } from '@/store/promotion/evidenceSelectors';
 
@@ -33,10 +33,10 @@ export function WinNote({ win }: { win: Win }): ReactElement {
       {(result !== null || witness !== null) && (
         <VStack gap="none">
           {result !== null && (
-            <AppText variant="secondary">{translate('tools.wins.result', { result })}</AppText>
+            <AppText variant="secondary">{getText('tools.wins.result', { result })}</AppText>
           )}
           {witness !== null && (
-            <AppText variant="secondary">{translate('tools.wins.witness', { witness })}</AppText>
+            <AppText variant="secondary">{getText('tools.wins.witness', { witness })}</AppText>
           )}
         </VStack>
       )}

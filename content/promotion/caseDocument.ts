@@ -12,7 +12,7 @@ import {
   type PromotionCase,
 } from '@/domain/promotion/promotionCase';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { describeMilestone } from './describeMilestone';
 
@@ -78,25 +78,25 @@ function listFacts({
 
   return omitEmptyValues([
     {
-      label: translate('promotion.document.currentLevel'),
+      label: getText('promotion.document.currentLevel'),
       value:
         isLawyer && profile.pqeYears
-          ? translate('promotion.document.levelWithPqe', { level, count: profile.pqeYears })
+          ? getText('promotion.document.levelWithPqe', { level, count: profile.pqeYears })
           : level,
     },
     {
-      label: translate(`promotion.document.${areasField}`),
+      label: getText(`promotion.document.${areasField}`),
       value: pseudonymizeText(profile[areasField].join('; '), namesToReplace),
     },
     {
-      label: translate('promotion.document.period'),
-      value: translate('promotion.document.periodRange', {
+      label: getText('promotion.document.period'),
+      value: getText('promotion.document.periodRange', {
         firstDay: formatDay(period.firstDay, 'withYear'),
         lastDay: formatDay(period.lastDay, 'withYear'),
       }),
     },
     {
-      label: translate('promotion.document.promotionDate'),
+      label: getText('promotion.document.promotionDate'),
       value: goal.promotionDate ? formatDay(goal.promotionDate, 'monthYear') : '',
     },
   ]);
@@ -106,8 +106,8 @@ function listExamples(
   wins: readonly NumberedWin[],
   namesToReplace: readonly ProtectedName[],
 ): CaseExample[] {
-  const resultLabel = translate('promotion.document.result');
-  const witnessLabel = translate('promotion.document.witness');
+  const resultLabel = getText('promotion.document.result');
+  const witnessLabel = getText('promotion.document.witness');
 
   return wins.map(({ number, win }) => ({
     number,
@@ -122,7 +122,7 @@ function listExamples(
 
 function formatReference({ wins, crossReferences }: CaseCriterion): string {
   if (crossReferences.length === 0) return '';
-  return translate(wins.length > 0 ? 'promotion.document.seeAlso' : 'promotion.document.see', {
+  return getText(wins.length > 0 ? 'promotion.document.seeAlso' : 'promotion.document.see', {
     count: crossReferences.length,
     numbers: crossReferences.join(', '),
   });
@@ -135,7 +135,7 @@ export function buildCaseDocument(input: CaseDocumentInput): CaseDocument {
   );
 
   return {
-    title: translate('promotion.document.title', {
+    title: getText('promotion.document.title', {
       level: getLevelLabel(goal.targetLevel, profile.country),
     }),
     candidateName: input.candidateName.trim(),
@@ -156,12 +156,12 @@ export function buildCaseDocument(input: CaseDocumentInput): CaseDocument {
       examples: listExamples(criterion.wins, namesToReplace),
       reference: formatReference(criterion),
     })),
-    untaggedTitle: translate(
+    untaggedTitle: getText(
       supportedCriteria.length > 0
         ? 'promotion.document.furtherAchievements'
         : 'promotion.document.achievements',
     ),
     untaggedExamples: listExamples(promotionCase.untaggedWins, namesToReplace),
-    footnote: namesToReplace.length > 0 ? translate('promotion.document.codeNameNote') : '',
+    footnote: namesToReplace.length > 0 ? getText('promotion.document.codeNameNote') : '',
   };
 }

@@ -1,4 +1,4 @@
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import type { CaseDocument, CaseExample, EvidenceGroup, SkillRow } from './caseDocument';
 import { CASE_STYLES } from './caseStyles';
@@ -43,8 +43,8 @@ function renderHeader({ title, candidateName, facts }: CaseDocument): string {
   );
   return `<header>
     <div class="masthead">
-      ${renderText('span', translate('promotion.document.kind'))}
-      ${renderText('span', translate('promotion.document.confidential'))}
+      ${renderText('span', getText('promotion.document.kind'))}
+      ${renderText('span', getText('promotion.document.confidential'))}
     </div>
     ${renderText('h1', title)}
     ${renderText('p', candidateName, 'candidate')}
@@ -79,13 +79,13 @@ function renderSkillRow({ skill, movement, requiredRating, evidenceCount }: Skil
 function renderSkillTable(skillRows: readonly SkillRow[]): string {
   if (skillRows.length === 0) return '';
   const headings = SKILL_COLUMNS.map((column) =>
-    renderText('th', translate(`promotion.document.skillColumns.${column}`)),
+    renderText('th', getText(`promotion.document.skillColumns.${column}`)),
   );
   return `<table>
     <thead><tr>${headings.join('')}</tr></thead>
     <tbody>${skillRows.map(renderSkillRow).join('')}</tbody>
   </table>
-  ${renderText('p', translate('promotion.document.skillsNote'), 'note')}`;
+  ${renderText('p', getText('promotion.document.skillsNote'), 'note')}`;
 }
 
 function renderExample({ number, month, text, details }: CaseExample): string {
@@ -129,10 +129,10 @@ export function renderCaseHtml(caseDocument: CaseDocument): string {
 </head>
 <body>
   ${renderHeader(caseDocument)}
-  ${renderSection(translate('promotion.document.statement'), [renderText('p', statement)])}
-  ${renderSection(translate('promotion.document.milestones'), milestones.map(renderMilestone))}
-  ${renderSection(translate('promotion.document.skills'), [renderSkillTable(skillRows)])}
-  ${renderSection(translate('promotion.document.evidence'), evidenceGroups.flatMap(renderEvidenceGroup))}
+  ${renderSection(getText('promotion.document.statement'), [renderText('p', statement)])}
+  ${renderSection(getText('promotion.document.milestones'), milestones.map(renderMilestone))}
+  ${renderSection(getText('promotion.document.skills'), [renderSkillTable(skillRows)])}
+  ${renderSection(getText('promotion.document.evidence'), evidenceGroups.flatMap(renderEvidenceGroup))}
   ${renderSection(untaggedTitle, untaggedExamples.map(renderExample))}
   ${footnote && `<footer>${renderText('p', footnote, 'note')}</footer>`}
 </body>

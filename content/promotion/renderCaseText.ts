@@ -1,4 +1,4 @@
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import type {
   CaseDocument,
@@ -25,9 +25,9 @@ function renderLabeledValue({ label, value }: LabeledValue): string {
 }
 
 function renderSkillRow({ skill, movement, requiredRating: required }: SkillRow): string {
-  if (!movement) return translate('promotion.document.unratedSkillLine', { skill, required });
+  if (!movement) return getText('promotion.document.unratedSkillLine', { skill, required });
   const { startRating: start, endRating: end } = movement;
-  return translate(
+  return getText(
     start === end ? 'promotion.document.unchangedSkillLine' : 'promotion.document.skillLine',
     { skill, start, end, required },
   );
@@ -37,7 +37,7 @@ function renderSkillList(skillRows: readonly SkillRow[]): string {
   if (skillRows.length === 0) return '';
   return joinLines([
     ...skillRows.map((row) => `- ${renderSkillRow(row)}`),
-    translate('promotion.document.skillsNote'),
+    getText('promotion.document.skillsNote'),
   ]);
 }
 
@@ -68,14 +68,14 @@ export function renderCaseText(caseDocument: CaseDocument): string {
   } = caseDocument;
   return joinParagraphs([
     joinLines([title.toUpperCase(), candidateName, ...facts.map(renderLabeledValue)]),
-    renderSection(translate('promotion.document.statement'), statement),
+    renderSection(getText('promotion.document.statement'), statement),
     renderSection(
-      translate('promotion.document.milestones'),
+      getText('promotion.document.milestones'),
       joinLines(milestones.map((milestone) => `- ${milestone.title} (${milestone.month})`)),
     ),
-    renderSection(translate('promotion.document.skills'), renderSkillList(skillRows)),
+    renderSection(getText('promotion.document.skills'), renderSkillList(skillRows)),
     renderSection(
-      translate('promotion.document.evidence'),
+      getText('promotion.document.evidence'),
       joinParagraphs(evidenceGroups.map(renderEvidenceGroup)),
     ),
     renderSection(untaggedTitle, joinLines(untaggedExamples.map(renderExample))),

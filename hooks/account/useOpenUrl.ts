@@ -1,6 +1,6 @@
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 /** Opens a web page in the browser, and shows a toast if that fails. */
 export function useOpenUrl(): (url: string) => void {
@@ -8,6 +8,6 @@ export function useOpenUrl(): (url: string) => void {
   const { showToast } = useToast();
 
   return (url) => {
-    links.openUrl(url).catch(() => showToast({ message: translate('account.help.linkFailed') }));
+    links.openUrl(url).catch(() => showToast({ message: getText('account.help.linkFailed') }));
   };
 }

@@ -3,7 +3,7 @@ import { useFormState, type UseFormReturn } from 'react-hook-form';
 
 import type { Credentials, signInSchema } from '@/domain/auth/schemas';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { AuthError, type AuthFailureReason } from '@/services/auth/authService';
 
 /** Failures that concern one field appear beside it. The others concern the whole form. */
@@ -34,7 +34,7 @@ export function useAuthForm(
   function showFailure(error: unknown): void {
     const reason = error instanceof AuthError ? error.reason : 'unknown';
     form.setError(FIELD_BY_REASON[reason] ?? 'root', {
-      message: translate(`auth.errors.${reason}`),
+      message: getText(`auth.errors.${reason}`),
     });
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useToast } from '@/context/ToastContext';
 import type { SubscriptionTerm } from '@/domain/billing/schemas';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import {
   type PurchaseResult,
   purchaseSubscription,
@@ -32,9 +32,9 @@ export function useBillingActions(): BillingActions {
   function finishAction(result: PurchaseResult | RestoreResult): void {
     setPendingAction(null);
     if (result === 'purchased' || result === 'restored') {
-      showToast({ message: translate(`billing.results.${result}`) });
+      showToast({ message: getText(`billing.results.${result}`) });
     } else if (result !== 'cancelled') {
-      setErrorMessage(translate(`billing.results.${result}`));
+      setErrorMessage(getText(`billing.results.${result}`));
     }
   }
 

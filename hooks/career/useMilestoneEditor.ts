@@ -8,7 +8,7 @@ import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanMilestones } from '@/store/career/careerSelectors';
 import { addMilestone, deleteMilestone, moveMilestone } from '@/store/career/milestoneThunks';
 import { saveRecord } from '@/store/records/recordActions';
@@ -45,13 +45,13 @@ export function useMilestoneEditor(
       commitAndClose(() => dispatch(addMilestone(fields, { shouldActivate })));
     } else {
       form.setError('title', {
-        message: translate('career.milestones.limit', { limit: MAX_MILESTONE_COUNT }),
+        message: getText('career.milestones.limit', { limit: MAX_MILESTONE_COUNT }),
       });
     }
   }
 
   function deleteAndClose({ id }: Milestone): void {
-    const message = translate('career.milestoneEditor.deleted');
+    const message = getText('career.milestoneEditor.deleted');
     commitAndClose(() =>
       deleteWithUndo({ collection: 'milestones', id, message, deleteThunk: deleteMilestone(id) }),
     );

@@ -8,7 +8,7 @@ import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { addNetworkItem } from '@/store/career/networkItemThunks';
 import { saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
@@ -38,7 +38,7 @@ export function useNetworkItemEditor(
   }
 
   function deleteAndClose({ id }: NetworkItem): void {
-    const message = translate('career.network.deleted');
+    const message = getText('career.network.deleted');
     commitAndClose(() => deleteWithUndo({ collection: 'networkItems', id, message }));
   }
 

@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { completeReview } from '@/store/career/reviewThunks';
 import { selectDraft, setDraft } from '@/store/drafts/draftsSlice';
 
@@ -63,7 +63,7 @@ export function useReviewFlow(): ReviewFlowState {
     commitAndClose(() => dispatch(completeReview(answers)));
     clearDraft();
     showToast({
-      message: translate('career.review.saved', { date: formatDay(answers.nextReviewAt, 'short') }),
+      message: getText('career.review.saved', { date: formatDay(answers.nextReviewAt, 'short') }),
     });
   }
 

@@ -9,7 +9,7 @@ import { useEditorExit } from '@/hooks/useEditorExit';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 import { addSkill, deleteSkill, saveSkill } from '@/store/career/skillThunks';
 
@@ -30,7 +30,7 @@ export function useSkillEditor(
   const otherSkillGaps = skillGaps.filter(({ id }) => id !== skillGapId);
   const nameSchema = skillFormSchema.shape.skill.refine(
     (name) => !otherSkillGaps.some(({ skill }) => isSameName(skill, name)),
-    translate('career.skillEditor.duplicate'),
+    getText('career.skillEditor.duplicate'),
   );
   const form = useZodForm(skillFormSchema.extend({ skill: nameSchema }), {
     skill: skillGap?.skill ?? '',
@@ -47,13 +47,13 @@ export function useSkillEditor(
       commitAndClose(() => dispatch(addSkill(fields)));
     } else {
       form.setError('skill', {
-        message: translate('career.skills.limit', { limit: MAX_SKILL_COUNT }),
+        message: getText('career.skills.limit', { limit: MAX_SKILL_COUNT }),
       });
     }
   }
 
   function deleteAndClose(record: SkillGap): void {
-    const message = translate('career.skillEditor.deleted');
+    const message = getText('career.skillEditor.deleted');
     commitAndClose(() =>
       deleteWithUndo({
         collection: 'skillGaps',

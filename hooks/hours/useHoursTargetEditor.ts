@@ -13,11 +13,11 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { type HoursProgress, selectHoursProgress } from '@/store/hours/hoursSelectors';
 import { saveHoursTarget, setAnnualHours } from '@/store/hours/hoursThunks';
 
-const totalTextSchema = createHoursTextSchema(translate('hours.invalidTotal'));
+const totalTextSchema = createHoursTextSchema(getText('hours.invalidTotal'));
 const { shape: targetShape } = hoursTargetSchema;
 
 const targetFormSchema = z.object({
@@ -77,7 +77,7 @@ export function useHoursTargetEditor(): HoursTargetEditor {
     if (needsOpeningTotal && openingHours === null) {
       setError(
         'openingHours',
-        { message: translate('common.validation.required') },
+        { message: getText('common.validation.required') },
         { shouldFocus: true },
       );
       return;
@@ -94,8 +94,8 @@ export function useHoursTargetEditor(): HoursTargetEditor {
   function removeTarget(): void {
     dispatch(setAnnualHours(null));
     showToast({
-      message: translate('hours.editor.removed'),
-      actionLabel: translate('common.undo'),
+      message: getText('hours.editor.removed'),
+      actionLabel: getText('common.undo'),
       onAction: () => dispatch(setAnnualHours(target?.annualHours ?? null)),
     });
   }

@@ -8,12 +8,12 @@ import { addArea } from '@/domain/onboarding/areas';
 import type { ProfileAnswers } from '@/domain/onboarding/createProfile';
 import { type Profile, profileSchema } from '@/domain/profile/schemas';
 import { MAX_TITLE_LENGTH } from '@/domain/limits';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export const KNOWN_AREAS = [...PRACTICE_AREAS, ...FUNCTION_FOCUS_AREAS, ...INDUSTRY_FOCUS_AREAS];
 
 const { shape } = profileSchema;
-const choiceMessage = translate('common.validation.choice');
+const choiceMessage = getText('common.validation.choice');
 const requiredChoiceSchema = z.string().min(1, choiceMessage);
 
 /** What the controls hold. A choice that has not been made is null or ''. */
@@ -63,7 +63,7 @@ export const profileFormSchema = inputSchema
   .pipe(answersSchema)
   .refine(({ focusStart, focusEnd }) => focusStart !== focusEnd, {
     path: ['focusEnd'],
-    message: translate('onboarding.focusHours.sameTimeError'),
+    message: getText('onboarding.focusHours.sameTimeError'),
   })
   .transform(mapAnswersToProfile);
 

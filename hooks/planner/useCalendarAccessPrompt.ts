@@ -1,6 +1,6 @@
 import { useServices } from '@/context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import {
   selectCalendarPermission,
   selectHasCalendarReadFailed,
@@ -31,9 +31,9 @@ export function useCalendarAccessPrompt(): CalendarAccessPrompt | null {
     failed: () => dispatch(refreshCalendar()),
   };
   return {
-    title: translate(`planner.calendar.access.${status}.title`),
-    message: translate(`planner.calendar.access.${status}.message`),
-    actionLabel: translate(`planner.calendar.access.${status}.action`),
+    title: getText(`planner.calendar.access.${status}.title`),
+    message: getText(`planner.calendar.access.${status}.message`),
+    actionLabel: getText(`planner.calendar.access.${status}.action`),
     onAction: actionByStatus[status],
   };
 }

@@ -15,7 +15,7 @@ import { useEditorExit } from '@/hooks/useEditorExit';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatDay, formatDuration } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { createTask } from '@/store/planner/taskThunks';
 import { selectProfile } from '@/store/profile/profileSelectors';
 import { saveRecord } from '@/store/records/recordActions';
@@ -56,10 +56,9 @@ export function useTaskEditor(): TaskEditor {
   const { discardDialogProps, commitAndClose } = useEditorExit(isDirty);
 
   function formatSavedMessage({ day, deepWork }: TaskFields): string {
-    if (day !== today)
-      return translate('planner.editor.savedOnDay', { day: formatDay(day, 'long') });
+    if (day !== today) return getText('planner.editor.savedOnDay', { day: formatDay(day, 'long') });
     const isHiddenByFocusFilter = !deepWork && isWithinFocusHours(localTime, profile);
-    return translate(
+    return getText(
       isHiddenByFocusFilter ? 'planner.editor.savedAfterFocusHours' : 'planner.editor.savedToday',
     );
   }
@@ -78,7 +77,7 @@ export function useTaskEditor(): TaskEditor {
     deleteWithUndo({
       collection: 'tasks',
       id: savedTask.id,
-      message: translate('planner.editor.deleted'),
+      message: getText('planner.editor.deleted'),
     });
   }
 

@@ -4,7 +4,7 @@ import { MAX_CLIENT_COUNT, MAX_TITLE_LENGTH } from '@/domain/limits';
 import { getFormerNames, getNameError, parseAliases } from '@/domain/privacy/listedNames';
 import { type ListedName, MAX_ALIAS_COUNT, MAX_FORMER_NAME_COUNT } from '@/domain/privacy/schemas';
 import { collapseWhitespace } from '@/domain/text/collapseWhitespace';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { AddClientError } from '@/store/privacy/privacyThunks';
 
 type NameFieldError = AddClientError | 'tooManyAliases' | 'tooManyFormerNames';
@@ -17,7 +17,7 @@ const LIMIT_BY_ERROR: Partial<Record<NameFieldError, number>> = {
 };
 
 export function translateNameError(error: NameFieldError): string {
-  return translate(`privacy.nameErrors.${error}`, { limit: LIMIT_BY_ERROR[error] ?? 0 });
+  return getText(`privacy.nameErrors.${error}`, { limit: LIMIT_BY_ERROR[error] ?? 0 });
 }
 
 /** The fields that the client editor and the sponsor editor share. */

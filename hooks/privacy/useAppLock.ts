@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import type { AppStatus } from '@/services/appState/appStateService';
 import { selectIsAppLockEnabled } from '@/store/privacy/privacySlice';
 
@@ -28,7 +28,7 @@ export function useAppLock(): AppLock {
     if (isPromptOpenRef.current) return;
     isPromptOpenRef.current = true;
     shouldPromptRef.current = false;
-    const result = await appLock.authenticateUser(translate('privacy.lock.prompt'));
+    const result = await appLock.authenticateUser(getText('privacy.lock.prompt'));
     isPromptOpenRef.current = false;
     // `unavailable` also unlocks: only someone who knew the passcode could have removed it.
     if (result !== 'rejected') setIsLocked(false);

@@ -6,8 +6,9 @@ import { addClient } from '@/store/privacy/privacyThunks';
 
 import { translateNameError } from './nameValidation';
 
-interface QuickAddClient {
+export interface QuickAddClient {
   name: string;
+  hasTypedName: boolean;
   errorMessage: string | null;
   changeName: (name: string) => void;
   /** Returns null, and keeps the typed name, if it cannot be added. */
@@ -32,5 +33,5 @@ export function useQuickAddClient(): QuickAddClient {
     return client;
   }
 
-  return { name, errorMessage, changeName, submitName };
+  return { name, hasTypedName: name.trim() !== '', errorMessage, changeName, submitName };
 }

@@ -14,7 +14,7 @@ import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import type { DiscardDialogProps } from '@/hooks/useDiscardGuard';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useZodForm } from '@/hooks/useZodForm';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectSkillIdMap } from '@/store/promotion/evidenceSelectors';
 import { saveRecord } from '@/store/records/recordActions';
 import { selectRecord } from '@/store/records/recordSelectors';
@@ -67,11 +67,11 @@ export function useWinEditor(): WinEditor {
     } else {
       dispatch(addWin({ ...fields, source: params?.source }));
     }
-    showToast({ message: translate('tools.winEditor.saved') });
+    showToast({ message: getText('tools.winEditor.saved') });
   }
 
   function deleteWin(): void {
-    const message = translate('tools.winEditor.deleted');
+    const message = getText('tools.winEditor.deleted');
     if (win) deleteWithUndo({ collection: 'wins', id: win.id, message });
   }
 

@@ -19,7 +19,7 @@ import {
 import { Platform } from 'react-native';
 
 import { reminderKindSchema } from '@/domain/reminders/reminderPreferences';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { resolvePermissionState } from '@/services/permissionState';
 
 import type { LocalNotification, NotificationService } from './notificationService';
@@ -30,7 +30,7 @@ const CHANNEL_ID = 'reminders-v1';
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(CHANNEL_ID, {
-    name: translate('reminders.title'),
+    name: getText('reminders.title'),
     importance: AndroidImportance.DEFAULT,
   });
 }

@@ -1,7 +1,7 @@
 import { type ChatTurn, MAX_REQUEST_MESSAGE_COUNT, type StepProposal } from '@/domain/ai/contracts';
 import { detectChatTopic } from '@/domain/coach/chatTopics';
 import type { CoachMessage } from '@/domain/coach/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { getLocalNow } from '@/services/clock/clockService';
 import type { AiRequestHandler } from '@/store/ai/aiRequestHandler';
 import { createMessage } from '@/store/coach/chatThunks';
@@ -96,7 +96,7 @@ export const coachMessageHandler: AiRequestHandler<'sendCoachMessage'> = {
         createMessage({
           id: getReplyId(messageId),
           provenance: 'catalog',
-          text: proposal ? translate('coach.builtIn.step') : composeBuiltInReply(topic, context),
+          text: proposal ? getText('coach.builtIn.step') : composeBuiltInReply(topic, context),
           isCrisisDetected: topic === 'crisis',
         }),
       );

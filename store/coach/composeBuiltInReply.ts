@@ -5,64 +5,63 @@ import { findRecentScore } from '@/domain/coach/burnoutCap';
 import type { ChatTopic } from '@/domain/coach/chatTopics';
 import { findLightestDay, listAvailableDays } from '@/domain/coach/fitProposal';
 import { parseUtcDay } from '@/domain/time/days';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 function describeWeek({ days }: CoachContext): string {
   const lightestDay = findLightestDay(listAvailableDays(days));
-  if (!lightestDay) return translate('coach.builtIn.weekFull');
+  if (!lightestDay) return getText('coach.builtIn.weekFull');
   // The reply is stored as English text, so the device's locale does not apply.
   const weekday = parseUtcDay(lightestDay.day).toLocaleDateString('en-GB', {
     weekday: 'long',
     timeZone: 'UTC',
   });
-  return translate('coach.builtIn.week', { weekday });
+  return getText('coach.builtIn.week', { weekday });
 }
 
 function describeWellbeing({ scores, today }: CoachContext): string {
   const score = findRecentScore(scores, today);
-  if (score === null) return translate('coach.builtIn.wellbeing.unknown');
-  return translate(`coach.builtIn.wellbeing.${getBurnoutBand(score)}`);
+  if (score === null) return getText('coach.builtIn.wellbeing.unknown');
+  return getText(`coach.builtIn.wellbeing.${getBurnoutBand(score)}`);
 }
 
 function describeSponsors({ sponsors: [sponsor] }: CoachContext): string {
-  if (!sponsor) return translate('coach.builtIn.noSponsors');
+  if (!sponsor) return getText('coach.builtIn.noSponsors');
   const { name, isOverdue, nextRequest } = sponsor;
-  const advice = translate(
-    isOverdue ? 'coach.builtIn.sponsorOverdue' : 'coach.builtIn.sponsorNext',
-    { name },
-  );
+  const advice = getText(isOverdue ? 'coach.builtIn.sponsorOverdue' : 'coach.builtIn.sponsorNext', {
+    name,
+  });
   if (!nextRequest) return advice;
-  return `${advice} ${translate('coach.builtIn.sponsorRequest', { request: nextRequest })}`;
+  return `${advice} ${getText('coach.builtIn.sponsorRequest', { request: nextRequest })}`;
 }
 
 function describeSkills(context: CoachContext): string {
   const [largestGap] = context.skillGaps;
-  if (!largestGap) return translate('coach.builtIn.noSkills');
+  if (!largestGap) return getText('coach.builtIn.noSkills');
   const [skillWithoutEvidence] = listSkillsWithoutEvidence(context);
   return [
     largestGap.required > largestGap.current
-      ? translate('coach.builtIn.largestGap', largestGap)
-      : translate('coach.builtIn.noGap'),
+      ? getText('coach.builtIn.largestGap', largestGap)
+      : getText('coach.builtIn.noGap'),
     skillWithoutEvidence
-      ? translate('coach.builtIn.missingEvidence', { skill: skillWithoutEvidence })
-      : translate('coach.builtIn.completeEvidence'),
+      ? getText('coach.builtIn.missingEvidence', { skill: skillWithoutEvidence })
+      : getText('coach.builtIn.completeEvidence'),
   ].join(' ');
 }
 
 function explainMissingStep({ plan, canProposeStep, recentSteps }: CoachContext): string {
-  if (plan.targetMilestoneId === null) return translate('coach.builtIn.noMilestone');
-  if (canProposeStep) return translate('coach.builtIn.noStepLeft');
+  if (plan.targetMilestoneId === null) return getText('coach.builtIn.noMilestone');
+  if (canProposeStep) return getText('coach.builtIn.noStepLeft');
   const hasCommittedStep = recentSteps.some(
     ({ state }) => state === 'scheduled' || state === 'followup_due',
   );
-  return translate(hasCommittedStep ? 'coach.builtIn.stepPending' : 'coach.builtIn.paused');
+  return getText(hasCommittedStep ? 'coach.builtIn.stepPending' : 'coach.builtIn.paused');
 }
 
 /** Returns the on-device coach's answer about `topic`, for a reply that proposes no step. */
 export function composeBuiltInReply(topic: ChatTopic, context: CoachContext): string {
   switch (topic) {
     case 'crisis':
-      return translate('coach.builtIn.crisis');
+      return getText('coach.builtIn.crisis');
     case 'wellbeing':
       return describeWellbeing(context);
     case 'sponsors':
@@ -74,6 +73,6 @@ export function composeBuiltInReply(topic: ChatTopic, context: CoachContext): st
     case 'week':
       return describeWeek(context);
     case 'other':
-      return translate('coach.builtIn.other');
+      return getText('coach.builtIn.other');
   }
 }

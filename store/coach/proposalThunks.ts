@@ -4,7 +4,7 @@ import type { StepProposal } from '@/domain/ai/contracts';
 import { proposeBuiltInStep } from '@/domain/coach/builtInCoach';
 import { fitProposal } from '@/domain/coach/fitProposal';
 import type { CoachStep } from '@/domain/coach/schemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { getLocalNow, getToday } from '@/services/clock/clockService';
 import {
   selectNextCreatedAt,
@@ -57,8 +57,8 @@ function explainDuration(
   { minutes }: StepProposal,
   context: CoachContext,
 ): string {
-  if (context.isBurnoutCapped) return translate('coach.duration.burnout', { minutes });
-  return minutes < original.minutes ? translate('coach.duration.shortened', { minutes }) : '';
+  if (context.isBurnoutCapped) return getText('coach.duration.burnout', { minutes });
+  return minutes < original.minutes ? getText('coach.duration.shortened', { minutes }) : '';
 }
 
 /** Fits `proposal` to the current free minutes and the burnout cap, then stores it. */

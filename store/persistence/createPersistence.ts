@@ -16,7 +16,7 @@ import { createWriteQueue } from './writeQueue';
 export interface Persistence {
   reducer: Reducer<RootState>;
   load(): Promise<LoadStatus>;
-  flush(): Promise<boolean>;
+  flushWrites(): Promise<boolean>;
   dispose(): Promise<void>;
 }
 
@@ -61,7 +61,7 @@ export function createPersistence(
     return loadStatus;
   }
 
-  async function flush(): Promise<boolean> {
+  async function flushWrites(): Promise<boolean> {
     if (!persistor) return false;
     // `persistor.flush()` hands the state to the adapter, but resolves even when a write fails.
     await persistor.flush();
@@ -72,12 +72,12 @@ export function createPersistence(
     // The cast hides `_persist`, which only redux-persist reads.
     reducer: persistReducer(config, rootReducer) as unknown as Reducer<RootState>,
     load: () => (activeLoad ??= loadAndRehydrate()),
-    flush,
+    flushWrites,
 
     async dispose() {
       await activeLoad;
       persistor?.pause();
-      await flush();
+      await flushWrites();
       await writeQueue.close();
     },
   };

@@ -3,7 +3,7 @@ import {
   deriveReminderSchedule,
   type ScheduledReminder,
 } from '@/domain/reminders/reminderSchedule';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { getToday } from '@/services/clock/clockService';
 import type { LocalNotification } from '@/services/notifications/notificationService';
 import type { PermissionState } from '@/services/permissionState';
@@ -22,8 +22,8 @@ function buildNotification({ id, kind, triggerAt }: ScheduledReminder): LocalNot
     id,
     kind,
     triggerAt,
-    title: translate('common.appName'),
-    body: translate(`reminders.notification.${kind}`),
+    title: getText('common.appName'),
+    body: getText(`reminders.notification.${kind}`),
   };
 }
 

@@ -71,7 +71,7 @@ function deleteChosenRecord(
 }
 
 async function terminateDevice({ simulation, device, choice }: CommandContext) {
-  await device.terminate(choice);
+  await device.terminateApp(choice);
   settleUserChanges(simulation, device, 'interrupted');
 }
 
@@ -125,7 +125,7 @@ export const COMMANDS = {
   },
 
   async flushStorage({ simulation, device }) {
-    if (await device.flush()) settleUserChanges(simulation, device, 'persisted');
+    if (await device.flushWrites()) settleUserChanges(simulation, device, 'persisted');
   },
   startSync: ({ device }) => void device.sync(),
   advanceToDebounce: () => advanceTime(SYNC_DEBOUNCE_MS),
@@ -162,15 +162,15 @@ export const COMMANDS = {
   },
   async terminateBetweenWrites(context) {
     await terminateDevice(context);
-    expect(await context.device.launch()).toBe('loaded');
+    expect(await context.device.launchApp()).toBe('loaded');
   },
   async failReadAtLaunch(context) {
     const { device } = context;
     await terminateDevice(context);
     device.storage.faults.isReadFailing = true;
-    expect(await device.launch()).toBe('failed');
+    expect(await device.launchApp()).toBe('failed');
     device.storage.faults.isReadFailing = false;
-    expect(await device.launch()).toBe('loaded');
+    expect(await device.launchApp()).toBe('loaded');
   },
   setDiskFull({ device, choice }) {
     device.storage.faults.isDiskFull = choice % 2 === 0;

@@ -61,7 +61,7 @@ async function syncUntilStable({ server, devices }: Simulation) {
 
 async function runSchedule(simulation: Simulation, steps: Schedule['steps']) {
   const { devices } = simulation;
-  for (const device of devices) await device.launch();
+  for (const device of devices) await device.launchApp();
 
   for (const { name, deviceIndex, choice } of steps) {
     await COMMANDS[name]({ simulation, device: devices[deviceIndex % devices.length]!, choice });
@@ -108,7 +108,7 @@ it(
         invariants.assertCodeNamesAreUnambiguous(simulation);
         invariants.assertSingleActiveStep(simulation);
       } finally {
-        for (const device of simulation.devices) await device.terminate();
+        for (const device of simulation.devices) await device.terminateApp();
         jest.clearAllTimers();
       }
     });

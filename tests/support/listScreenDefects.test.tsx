@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { Pressable, Text, TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { translate, type TranslationKey } from '@/i18n/translate';
+import { getText, type TranslationKey } from '@/i18n/getText';
 
 import { listScreenDefects } from './listScreenDefects';
 
@@ -33,12 +33,12 @@ it.each([
   },
   {
     title: 'a missing translation',
-    element: <Text>{translate('unknown.key' as TranslationKey)}</Text>,
+    element: <Text>{getText('unknown.key' as TranslationKey)}</Text>,
     expectedDefect: /Missing translation/,
   },
   {
     title: 'a message without its value',
-    element: <View aria-label={translate('common.clearField')} />,
+    element: <View aria-label={getText('common.clearField')} />,
     expectedDefect: /Missing translation or value/,
   },
   {

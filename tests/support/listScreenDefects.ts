@@ -7,7 +7,7 @@ interface HostElement {
 }
 type HostNode = HostElement | string;
 
-/** What i18n-js prints for a missing key, and what `translate` prints for a missing value. */
+/** What i18n-js prints for a missing key, and what `getText` prints for a missing value. */
 const BROKEN_TEXT_PATTERN = /\[missing |%\{\w+\}|\bundefined\b|\bNaN\b|\[object /;
 const TEXT_PROP_NAMES = ['aria-label', 'accessibilityLabel', 'accessibilityHint', 'placeholder'];
 /** These have a role of their own. */

@@ -11,7 +11,7 @@ import { isMilestoneUnfinished } from '@/domain/career/milestones';
 import { MAX_MILESTONE_COUNT } from '@/domain/career/schemas';
 import { toggleItem } from '@/domain/forms/toggleItem';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanMilestones } from '@/store/career/careerSelectors';
 
 export function MilestonesStep({ control }: { control: Control<ReviewFormValues> }): ReactElement {
@@ -27,12 +27,12 @@ export function MilestonesStep({ control }: { control: Control<ReviewFormValues>
           key={id}
           control={control}
           name={`newMilestones.${index}.title`}
-          label={translate('career.review.newMilestone', { number: index + 1 })}
-          placeholder={translate('career.milestoneEditor.titlePlaceholder')}
+          label={getText('career.review.newMilestone', { number: index + 1 })}
+          placeholder={getText('career.milestoneEditor.titlePlaceholder')}
           trailing={
             <IconButton
               icon="close"
-              accessibilityLabel={translate('career.review.removeNewMilestone', {
+              accessibilityLabel={getText('career.review.removeNewMilestone', {
                 number: index + 1,
               })}
               onPress={() => remove(index)}
@@ -44,12 +44,12 @@ export function MilestonesStep({ control }: { control: Control<ReviewFormValues>
         <Button
           variant="neutral"
           icon="add"
-          label={translate('career.milestones.add')}
+          label={getText('career.milestones.add')}
           onPress={() => append({ title: '' })}
         />
       )}
       {unfinishedMilestones.length > 0 && (
-        <Card leadIn={translate('career.review.closeMilestones')} gap="xxs">
+        <Card leadIn={getText('career.review.closeMilestones')} gap="xxs">
           {unfinishedMilestones.map(({ id, title, criterion, status }) => (
             <Checkbox
               key={id}

@@ -7,21 +7,21 @@ import { RecordSyncMarker } from '@/components/sync/RecordSyncMarker';
 import { VStack } from '@/components/VStack';
 import type { PlanReview } from '@/domain/career/schemas';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { SkillMovementList } from './SkillMovementList';
 
 export function PastReviewCard({ review }: { review: PlanReview }): ReactElement {
   const periodFacts = [
-    translate('career.review.period', { date: formatDay(review.periodStart, 'short') }),
-    translate('career.pastReviews.steps', { count: review.doneStepCount }),
-    translate('career.pastReviews.wins', { count: review.winCount }),
+    getText('career.review.period', { date: formatDay(review.periodStart, 'short') }),
+    getText('career.pastReviews.steps', { count: review.doneStepCount }),
+    getText('career.pastReviews.wins', { count: review.winCount }),
   ];
   const milestoneChanges = [
     ...review.completedMilestoneTitles.map((title) =>
-      translate('career.pastReviews.completed', { title }),
+      getText('career.pastReviews.completed', { title }),
     ),
-    ...review.addedMilestoneTitles.map((title) => translate('career.pastReviews.added', { title })),
+    ...review.addedMilestoneTitles.map((title) => getText('career.pastReviews.added', { title })),
   ];
 
   return (

@@ -9,7 +9,7 @@ import type { CareerPlan } from '@/domain/career/schemas';
 import { REVIEW_STEPS, useReviewFlow } from '@/hooks/career/useReviewFlow';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 import { MilestonesStep } from './MilestonesStep';
 import { ScheduleStep } from './ScheduleStep';
@@ -19,7 +19,7 @@ import { SummaryStep } from './SummaryStep';
 export function ReviewFlow({ plan }: { plan: CareerPlan }): ReactElement {
   const { step, control, discardDialogProps, showPreviousStep, submitStep } = useReviewFlow();
   const stepNumber = REVIEW_STEPS.indexOf(step) + 1;
-  const title = translate(`career.review.steps.${step}`);
+  const title = getText(`career.review.steps.${step}`);
   useAnnouncement(title);
   useAndroidBack(step !== 'summary', showPreviousStep);
 
@@ -28,7 +28,7 @@ export function ReviewFlow({ plan }: { plan: CareerPlan }): ReactElement {
       // Resets the scroll position for each step.
       key={step}
       title={title}
-      subtitle={translate('career.review.stepCount', {
+      subtitle={getText('career.review.stepCount', {
         stepNumber,
         stepCount: REVIEW_STEPS.length,
       })}
@@ -40,13 +40,13 @@ export function ReviewFlow({ plan }: { plan: CareerPlan }): ReactElement {
             <Button
               variant="neutral"
               flex
-              label={translate('common.back')}
+              label={getText('common.back')}
               onPress={showPreviousStep}
             />
           )}
           <Button
             flex
-            label={translate(step === 'schedule' ? 'career.review.finish' : 'common.continue')}
+            label={getText(step === 'schedule' ? 'career.review.finish' : 'common.continue')}
             onPress={submitStep}
           />
         </HStack>

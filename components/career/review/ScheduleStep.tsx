@@ -8,7 +8,7 @@ import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useToday } from '@/context/ClockContext';
 import type { ReviewFormValues } from '@/domain/career/formSchemas';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function ScheduleStep({ control }: { control: Control<ReviewFormValues> }): ReactElement {
   const today = useToday();
@@ -19,8 +19,8 @@ export function ScheduleStep({ control }: { control: Control<ReviewFormValues> }
       <FormTextField
         control={control}
         name="note"
-        label={translate('career.review.note')}
-        hint={translate('career.review.noteHint')}
+        label={getText('career.review.note')}
+        hint={getText('career.review.noteHint')}
         multiline
       />
       <ReviewDateField
@@ -28,7 +28,7 @@ export function ScheduleStep({ control }: { control: Control<ReviewFormValues> }
         value={nextReviewAt.value}
         onChange={nextReviewAt.onChange}
       />
-      <RowGroup title={translate('career.review.reminder')}>
+      <RowGroup title={getText('career.review.reminder')}>
         <ReminderRow kind="review" />
       </RowGroup>
       <NotificationStatusBanner />

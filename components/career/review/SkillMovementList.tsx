@@ -5,12 +5,12 @@ import { Badge } from '@/components/Badge';
 import { HStack } from '@/components/HStack';
 import { VStack } from '@/components/VStack';
 import { listChangedRatings, type SkillRating } from '@/domain/career/skillMovement';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 
 export function SkillMovementList({ ratings }: { ratings: SkillRating[] }): ReactElement {
   const changedRatings = listChangedRatings(ratings);
   if (changedRatings.length === 0) {
-    return <AppText variant="secondary">{translate('career.pastReviews.noMovement')}</AppText>;
+    return <AppText variant="secondary">{getText('career.pastReviews.noMovement')}</AppText>;
   }
 
   return (
@@ -19,13 +19,13 @@ export function SkillMovementList({ ratings }: { ratings: SkillRating[] }): Reac
         <HStack
           key={skillGapId}
           accessible
-          aria-label={translate('career.pastReviews.movement', { skill, previous, current })}
+          aria-label={getText('career.pastReviews.movement', { skill, previous, current })}
         >
           <AppText variant="bodyStrong" flex>
             {skill}
           </AppText>
           <Badge
-            label={translate('career.pastReviews.change', { previous, current })}
+            label={getText('career.pastReviews.change', { previous, current })}
             tone={current > previous ? 'success' : 'warning'}
             icon={current > previous ? 'arrow-up' : 'arrow-down'}
           />

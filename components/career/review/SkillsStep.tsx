@@ -9,13 +9,13 @@ import type { ReviewFormValues } from '@/domain/career/formSchemas';
 import { MAX_SKILL_RATING } from '@/domain/career/schemas';
 import type { SkillRubric } from '@/domain/career/templateSchemas';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanSkillGaps } from '@/store/career/careerSelectors';
 
 /** Ratings 2 and 4 have no description, so they show what the next level requires. */
 function describeRating(rubric: SkillRubric, rating: number): string {
   const level = RUBRIC_LEVELS.find((rubricLevel) => rubricLevel >= rating) ?? MAX_SKILL_RATING;
-  return translate(
+  return getText(
     level === rating ? 'career.skillEditor.rubricLevel' : 'career.skillEditor.betweenLevels',
     { level, description: rubric[`level${level}`] },
   );
@@ -27,7 +27,7 @@ export function SkillsStep({ control }: { control: Control<ReviewFormValues> }):
 
   return (
     <>
-      <AppText variant="secondary">{translate('career.review.skillsIntro')}</AppText>
+      <AppText variant="secondary">{getText('career.review.skillsIntro')}</AppText>
       {skillGaps.map(({ id, skill, current, templateSkillId }) => {
         const rating = ratings.value[id] ?? current;
         return (

@@ -12,7 +12,7 @@ import { getBurnoutBand } from '@/domain/burnout/burnoutScore';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDay } from '@/i18n/format';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectPlanReviews } from '@/store/career/careerSelectors';
 import { selectReviewSummary } from '@/store/career/reviewSelectors';
 
@@ -28,54 +28,54 @@ export function SummaryStep({ periodStart }: { periodStart: string }): ReactElem
   return (
     <>
       <AppText variant="secondary">
-        {translate('career.review.period', { date: formatDay(periodStart, 'withYear') })}
+        {getText('career.review.period', { date: formatDay(periodStart, 'withYear') })}
       </AppText>
       <HStack align="stretch">
         <StatTile
-          label={translate('career.review.stepsDone')}
+          label={getText('career.review.stepsDone')}
           value={String(doneStepCount)}
           caption={
             missedStepCount > 0
-              ? translate('career.review.missedSteps', { count: missedStepCount })
+              ? getText('career.review.missedSteps', { count: missedStepCount })
               : undefined
           }
         />
-        <StatTile label={translate('career.review.wins')} value={String(wins.length)} />
+        <StatTile label={getText('career.review.wins')} value={String(wins.length)} />
         <StatTile
-          label={translate('career.review.burnout')}
-          value={meanBurnoutScore?.toString() ?? translate('career.review.noScore')}
+          label={getText('career.review.burnout')}
+          value={meanBurnoutScore?.toString() ?? getText('career.review.noScore')}
           caption={
             meanBurnoutScore === null
-              ? translate('career.review.noCheckIns')
-              : translate(`career.review.burnoutAverage.${getBurnoutBand(meanBurnoutScore)}`)
+              ? getText('career.review.noCheckIns')
+              : getText(`career.review.burnoutAverage.${getBurnoutBand(meanBurnoutScore)}`)
           }
         />
       </HStack>
       {previousNote ? (
-        <Card variant="featured" leadIn={translate('career.review.previousNote')}>
+        <Card variant="featured" leadIn={getText('career.review.previousNote')}>
           <AppText>{previousNote}</AppText>
         </Card>
       ) : null}
       {completedMilestones.length > 0 && (
-        <RowGroup title={translate('career.review.completedMilestones')}>
+        <RowGroup title={getText('career.review.completedMilestones')}>
           {completedMilestones.map(({ id, title }) => (
             <Row key={id} icon="checkmark" title={title} />
           ))}
         </RowGroup>
       )}
       {wins.length > 0 ? (
-        <RowGroup title={translate('career.review.latestWins')}>
+        <RowGroup title={getText('career.review.latestWins')}>
           {wins.slice(0, VISIBLE_WIN_COUNT).map(({ id, text, date }) => (
             <Row key={id} title={text} subtitle={formatDay(date, 'short')} />
           ))}
         </RowGroup>
       ) : (
-        <AppText variant="secondary">{translate('career.review.noWins')}</AppText>
+        <AppText variant="secondary">{getText('career.review.noWins')}</AppText>
       )}
       <Button
         variant="neutral"
         icon="add"
-        label={translate('tools.wins.add')}
+        label={getText('tools.wins.add')}
         onPress={() => navigation.navigate('WinEditor')}
       />
     </>

@@ -10,7 +10,7 @@ import { buildFakeDiaryAnalysis } from './fakeDiaryAnalysis';
 import { buildFakeStep } from './fakeStep';
 
 /** A chat message or a transcript that contains this text makes the fake model fail. */
-export const MODEL_FAILURE_TRIGGER = '[model failure]';
+const MODEL_FAILURE_TRIGGER = '[model failure]';
 
 function throwIfFailureRequested(text: string): void {
   if (text.includes(MODEL_FAILURE_TRIGGER)) {

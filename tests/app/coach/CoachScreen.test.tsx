@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { MAX_CHAT_MESSAGE_LENGTH } from '@/domain/limits';
-import { translate } from '@/i18n/translate';
+import { getText } from '@/i18n/getText';
 import { selectRecords } from '@/store/records/recordSelectors';
 import { buildCoachMessage, buildCoachStep } from '@/tests/support/builders/coach';
 import { buildCoachTask } from '@/tests/support/builders/planner';
@@ -127,7 +127,7 @@ it('links to support from a reply that detected a crisis', async () => {
     records: { coachMessages: [buildCoachMessage({ provenance: 'ai', isCrisisDetected: true })] },
   });
 
-  expect(screen.getByText(translate('burnout.support.open'))).toBeOnTheScreen();
+  expect(screen.getByText(getText('burnout.support.open'))).toBeOnTheScreen();
 });
 
 it('lets a lapsed user read a proposal, but not schedule it', async () => {

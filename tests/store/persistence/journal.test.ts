@@ -21,7 +21,7 @@ async function launchOfflineDevice() {
     createTestServer({ profiles: [buildLawyerProfile()], tasks }),
   );
   device.services.network.setOnline(false);
-  await device.flush();
+  await device.flushWrites();
   return device;
 }
 
@@ -37,7 +37,7 @@ describe.each(WRITE_COUNTS)('termination after write %i', (writeCount) => {
   async function interruptDiarySubmission() {
     const device = await launchOfflineDevice();
     device.store.dispatch(updateDiaryDraft({ transcript: 'A long day' }));
-    await device.flush();
+    await device.flushWrites();
     device.store.dispatch(submitDiary());
     await device.restart(writeCount);
     return device;
@@ -81,9 +81,9 @@ describe('the journal', () => {
   it('is not replayed over edits that were synced while the disk was full', async () => {
     const device = await launchOfflineDevice();
     renameTasks(device, 'Renamed');
-    await device.terminate(1);
+    await device.terminateApp(1);
     device.storage.faults.isDiskFull = true;
-    await device.launch();
+    await device.launchApp();
     renameTasks(device, 'Later');
     device.services.network.setOnline(true);
     await device.sync();

@@ -25,14 +25,14 @@ async function createTerminatedDevice() {
   const server = createTestServer({ tasks: [syncedTask] });
   const device = await launchTestDevice(server);
   device.store.dispatch(createRecord('tasks', unsyncedTask));
-  await device.terminate();
+  await device.terminateApp();
   return { server, device };
 }
 
 async function attemptWrite(device: TestDevice) {
   device.store.dispatch(createRecord('tasks', buildTask({ id: 'later' })));
   await advanceTime(MAX_RETRY_DELAY_MS);
-  await device.flush();
+  await device.flushWrites();
 }
 
 describe('a failed read', () => {
@@ -41,7 +41,7 @@ describe('a failed read', () => {
     const snapshot = device.storage.getSnapshot();
     device.storage.faults.isReadFailing = true;
 
-    const loadStatus = await device.launch();
+    const loadStatus = await device.launchApp();
     await attemptWrite(device);
 
     expect(loadStatus).toBe('failed');
@@ -51,10 +51,10 @@ describe('a failed read', () => {
   it('can be retried', async () => {
     const { device } = await createTerminatedDevice();
     device.storage.faults.isReadFailing = true;
-    await device.launch();
+    await device.launchApp();
 
     device.storage.faults.isReadFailing = false;
-    await device.launch();
+    await device.launchApp();
 
     expect(device.listRecords('tasks')).toEqual([syncedTask, unsyncedTask]);
   });
@@ -67,7 +67,7 @@ describe('stored state', () => {
     await device.storage.setItem(PREFIX + PARTITION_KEY, 'an unknown encoding');
     const snapshot = device.storage.getSnapshot();
 
-    const loadStatus = await device.launch();
+    const loadStatus = await device.launchApp();
     await attemptWrite(device);
 
     expect(loadStatus).toBe('newer_version');
@@ -78,7 +78,7 @@ describe('stored state', () => {
     const { device } = await createTerminatedDevice();
     await device.storage.setItem(`${PREFIX}device/account`, '{}');
 
-    await device.launch();
+    await device.launchApp();
 
     expect(device.store.getState().account.isDeletionRequested).toBe(false);
   });
@@ -103,7 +103,7 @@ describe('a corrupt value', () => {
       const { server, device } = await createTerminatedDevice();
       await device.storage.setItem(PREFIX + key, CORRUPT_JSON);
 
-      await device.launch();
+      await device.launchApp();
 
       expect(device.listRecords('tasks')).toEqual([syncedTask, unsyncedTask]);
       expect(await listServerRecords(server, 'tasks')).toEqual([syncedTask, unsyncedTask]);
@@ -114,7 +114,7 @@ describe('a corrupt value', () => {
     const { device } = await createTerminatedDevice();
     await device.storage.setItem(PREFIX + PARTITION_KEY, CORRUPT_JSON);
 
-    await device.launch();
+    await device.launchApp();
 
     expect(await device.storage.getItem(`${PREFIX}corrupt/${PARTITION_KEY}`)).toBe(CORRUPT_JSON);
   });
@@ -123,7 +123,7 @@ describe('a corrupt value', () => {
     const { device } = await createTerminatedDevice();
     await device.storage.setItem(PREFIX + PARTITION_KEY, CORRUPT_JSON);
     device.services.network.setOnline(false);
-    await device.launch();
+    await device.launchApp();
     await device.restart();
 
     device.services.network.setOnline(true);
@@ -137,7 +137,7 @@ describe('a corrupt value', () => {
     await device.storage.setItem(`${PREFIX}syncCursor`, CORRUPT_JSON);
     device.services.network.setOnline(false);
 
-    await device.launch();
+    await device.launchApp();
 
     expect(selectHasCompletedFirstPull(device.store.getState())).toBe(true);
   });

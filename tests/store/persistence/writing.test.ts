@@ -25,7 +25,7 @@ const task = buildTask({ id: 'task', day: '2027-03-09' });
 async function launchOfflineDevice() {
   const device = await launchTestDevice(createTestServer({ tasks: [earlierTask, task] }));
   device.services.network.setOnline(false);
-  await device.flush();
+  await device.flushWrites();
   return device;
 }
 
@@ -70,7 +70,7 @@ describe('termination', () => {
   it.each([0, 1, 2])('after write %i of a pull repeats the pull', async (writeCount) => {
     const server = createTestServer();
     const device = await launchTestDevice(server);
-    await device.flush();
+    await device.flushWrites();
     server.seedRecords(TEST_UID, { tasks: [earlierTask, task] });
     await device.sync();
 
@@ -119,7 +119,7 @@ describe('a full disk', () => {
     const device = await launchOfflineDevice();
     device.storage.faults.isDiskFull = true;
     device.store.dispatch(saveRecord('tasks', task.id, { done: true }));
-    return { device, isFlushed: await device.flush() };
+    return { device, isFlushed: await device.flushWrites() };
   }
 
   it('is reported to the caller and the user', async () => {
@@ -143,7 +143,7 @@ describe('a full disk', () => {
 describe('eraseLocalData', () => {
   it('leaves no key, even if the disposed store changes again', async () => {
     const { store, storage, terminate } = await launchOfflineDevice();
-    await terminate();
+    await terminateApp();
 
     await eraseLocalData(storage, TEST_UID);
     store.dispatch(saveRecord('tasks', task.id, { done: true }));
@@ -154,7 +154,7 @@ describe('eraseLocalData', () => {
 
   it('keeps the data of an account whose uid starts with the same characters', async () => {
     const { storage, terminate } = await launchOfflineDevice();
-    await terminate();
+    await terminateApp();
     const snapshot = storage.getSnapshot();
 
     await eraseLocalData(storage, TEST_UID.slice(0, -1));

@@ -48,7 +48,7 @@ describe('a pull', () => {
     const server = createTestServer({ tasks: [task] });
     server.seedRecords(TEST_UID, { tasks: [{ ...task, title: 'After the backup' }] });
     const previousDevice = await launchTestDevice(server);
-    await previousDevice.terminate();
+    await previousDevice.terminateApp();
 
     const device = await launchTestDevice(createTestServer({ tasks: [task] }), {
       storage: previousDevice.storage,
@@ -125,7 +125,7 @@ describe('a pulled document that fails its schema', () => {
 
   it('is applied at the first launch that can parse it', async () => {
     const previousDevice = await launchDeviceWithInvalidTask();
-    await previousDevice.terminate();
+    await previousDevice.terminateApp();
     const validTask = buildTask({ id: invalidTask.id });
 
     const device = await launchTestDevice(createTestServer({ tasks: [validTask, task] }), {

@@ -126,7 +126,7 @@ describe('no request is sent', () => {
     device.connection.delayNextResponse('getRevisions');
     await advanceTime(SYNC_DEBOUNCE_MS);
 
-    await device.terminate();
+    await device.terminateApp();
     device.connection.deliverDelayedMessages();
     await advanceTime(MAX_RETRY_DELAY_MS);
 

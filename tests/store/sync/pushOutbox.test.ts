@@ -138,7 +138,7 @@ describe('a refused record', () => {
 
   it('is sent whole when the server has lost its document', async () => {
     const { device: previousDevice } = await launchDevice();
-    await previousDevice.terminate();
+    await previousDevice.terminateApp();
     const emptyServer = createTestServer();
     const device = await launchTestDevice(emptyServer, { storage: previousDevice.storage });
     device.store.dispatch(saveRecord('tasks', task.id, { done: true }));

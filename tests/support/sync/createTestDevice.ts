@@ -46,7 +46,7 @@ export function createTestDevice(
   let appStore = createAppStore({ services, uid });
   let stopLifecycle = () => {};
 
-  async function launch() {
+  async function launchApp() {
     const loadStatus = await appStore.load();
     if (loadStatus === 'loaded') stopLifecycle = appStore.store.dispatch(startLifecycle(uid));
     await flushPromises();
@@ -54,7 +54,7 @@ export function createTestDevice(
   }
 
   /** Ends the process after `remainingWriteCount` more storage writes. */
-  async function terminate(remainingWriteCount = Infinity) {
+  async function terminateApp(remainingWriteCount = Infinity) {
     storage.faults.remainingWriteCount = remainingWriteCount;
     stopLifecycle();
     await appStore.dispose();
@@ -69,10 +69,10 @@ export function createTestDevice(
     get store() {
       return appStore.store;
     },
-    launch,
-    terminate,
-    restart: (remainingWriteCount?: number) => terminate(remainingWriteCount).then(launch),
-    flush: () => appStore.flush(),
+    launchApp,
+    terminateApp,
+    restart: (remainingWriteCount?: number) => terminateApp(remainingWriteCount).then(launch),
+    flushWrites: () => appStore.flushWrites(),
     sync: () => appStore.store.dispatch(syncRecords()),
     listRecords: <Name extends CollectionName>(collection: Name) =>
       selectRecords(appStore.store.getState(), collection),
@@ -85,8 +85,8 @@ export async function launchTestDevice(
   options?: Parameters<typeof createTestDevice>[1],
 ) {
   const device = createTestDevice(server, options);
-  registerCleanup(() => device.terminate());
-  await device.launch();
+  registerCleanup(() => device.terminateApp());
+  await device.launchApp();
   return device;
 }
 

@@ -20,6 +20,6 @@ const i18n = new I18n({ en: englishCatalog });
 i18n.interpolate = (_i18n, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
 
-export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
+export function getText(key: TranslationKey, values?: Record<string, string | number>): string {
   return i18n.t(key, values);
 }
