@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@reduxjs',
 ];
 
+const EMULATOR_ENVIRONMENT = '<rootDir>/tests/support/jest/emulatorEnvironment.js';
+
 const sharedOptions = {
   roots: ['<rootDir>/tests'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -67,12 +69,15 @@ module.exports = {
     definePhoneProject('ios', 'ios', phoneUnitOptions),
     definePhoneProject('android', 'android', phoneUnitOptions),
     defineNodeProject('emulator', {
+      testEnvironment: EMULATOR_ENVIRONMENT,
       testMatch: ['**/*.emulator.test.ts', '**/tests/rules/**/*.test.ts'],
     }),
     defineNodeProject('simulation', { testMatch: ['**/tests/simulation/**/*.test.ts'] }),
     definePhoneProject('acceptance', 'ios', {
       testMatch: ['**/tests/acceptance/**/*.test.tsx'],
-      testEnvironment: '<rootDir>/tests/support/jest/acceptanceEnvironment.js',
+      testEnvironment: EMULATOR_ENVIRONMENT,
+      // Selects Firebase's Node build.
+      testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     }),
   ],
 };

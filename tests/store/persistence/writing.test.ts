@@ -142,7 +142,7 @@ describe('a full disk', () => {
 
 describe('eraseLocalData', () => {
   it('leaves no key, even if the disposed store changes again', async () => {
-    const { store, storage, terminate } = await launchOfflineDevice();
+    const { store, storage, terminateApp } = await launchOfflineDevice();
     await terminateApp();
 
     await eraseLocalData(storage, TEST_UID);
@@ -153,7 +153,7 @@ describe('eraseLocalData', () => {
   });
 
   it('keeps the data of an account whose uid starts with the same characters', async () => {
-    const { storage, terminate } = await launchOfflineDevice();
+    const { storage, terminateApp } = await launchOfflineDevice();
     await terminateApp();
     const snapshot = storage.getSnapshot();
 

@@ -71,7 +71,7 @@ export function createTestDevice(
     },
     launchApp,
     terminateApp,
-    restart: (remainingWriteCount?: number) => terminateApp(remainingWriteCount).then(launch),
+    restart: (remainingWriteCount?: number) => terminateApp(remainingWriteCount).then(launchApp),
     flushWrites: () => appStore.flushWrites(),
     sync: () => appStore.store.dispatch(syncRecords()),
     listRecords: <Name extends CollectionName>(collection: Name) =>
