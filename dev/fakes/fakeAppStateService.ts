@@ -8,5 +8,12 @@ export interface FakeAppStateService extends AppStateService {
 
 export function createFakeAppStateService(): FakeAppStateService {
   const changes = createEmitter<AppStatus>();
-  return { setStatus: changes.emit, subscribe: changes.subscribe };
+  return {
+    setStatus: changes.emit,
+    subscribe: changes.subscribe,
+    runWhenIdle(callback) {
+      callback();
+      return () => undefined;
+    },
+  };
 }

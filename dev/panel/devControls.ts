@@ -15,7 +15,8 @@ export interface DevControls {
 }
 
 export function createDevControls(deviceServices: DeviceServices): DevControls {
-  const appState = createFakeAppStateService();
+  const { runWhenIdle } = deviceServices.appState;
+  const appState = { ...createFakeAppStateService(), runWhenIdle };
   const network = createFakeNetworkService();
   const clockChanges = createEmitter();
   let clockOffsetMs = 0;

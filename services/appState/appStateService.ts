@@ -4,4 +4,6 @@ export type AppStatus = 'active' | 'inactive' | 'background';
 export interface AppStateService {
   /** Calls `listener` on every change. Returns the unsubscribe function. */
   subscribe(listener: (status: AppStatus) => void): () => void;
+  /** Calls `callback` once pending rendering has finished. Returns the cancel function. */
+  runWhenIdle(callback: () => void): () => void;
 }

@@ -1,7 +1,7 @@
 import {
   appForegrounded,
   connectivityChanged,
-  sessionStarted,
+  launchCompleted,
 } from '@/store/lifecycle/lifecycleActions';
 import type { AppStartListening } from '@/store/types';
 
@@ -10,7 +10,7 @@ import { refreshSubscription } from './billingThunks';
 export function registerBillingListeners(startListening: AppStartListening): void {
   startListening({
     predicate: (action) =>
-      sessionStarted.match(action) ||
+      launchCompleted.match(action) ||
       appForegrounded.match(action) ||
       (connectivityChanged.match(action) && action.payload.isOnline),
     effect: async (_action, { dispatch }) => {

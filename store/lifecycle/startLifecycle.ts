@@ -4,6 +4,7 @@ import {
   appBackgrounded,
   appForegrounded,
   connectivityChanged,
+  launchCompleted,
   sessionStarted,
 } from './lifecycleActions';
 import { selectIsOnline } from './lifecycleSlice';
@@ -19,8 +20,10 @@ export function startLifecycle(uid: string | null): AppThunk<() => void> {
       if (status === 'background') dispatch(appBackgrounded());
     });
     dispatch(sessionStarted({ uid }));
+    const cancelLaunchCompletion = appState.runWhenIdle(() => dispatch(launchCompleted()));
 
     return () => {
+      cancelLaunchCompletion();
       unsubscribeFromNetwork();
       unsubscribeFromAppState();
     };

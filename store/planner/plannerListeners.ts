@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { appForegrounded, sessionStarted } from '@/store/lifecycle/lifecycleActions';
+import { appForegrounded, launchCompleted } from '@/store/lifecycle/lifecycleActions';
 import type { AppStartListening } from '@/store/types';
 
 import { refreshCalendar } from './calendarThunks';
@@ -8,7 +8,7 @@ import { setCalendarVisibility } from './plannerSlice';
 
 export function registerPlannerListeners(startListening: AppStartListening): void {
   startListening({
-    matcher: isAnyOf(sessionStarted, appForegrounded, setCalendarVisibility),
+    matcher: isAnyOf(launchCompleted, appForegrounded, setCalendarVisibility),
     effect: (_action, { dispatch }) => dispatch(refreshCalendar()),
   });
 }

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { DAILY_REMINDER_KINDS } from '@/domain/reminders/reminderPreferences';
-import { appForegrounded, sessionStarted } from '@/store/lifecycle/lifecycleActions';
+import { appForegrounded, launchCompleted } from '@/store/lifecycle/lifecycleActions';
 import { selectHasWellbeingConsent } from '@/store/profile/profileSelectors';
 import { getRecordChanges, matchRecordChanges } from '@/store/records/recordChanges';
 import type { AppStartListening } from '@/store/types';
@@ -33,7 +33,7 @@ function isCoachTaskChange(action: unknown): boolean {
 export function registerRemindersListeners(startListening: AppStartListening): void {
   // Reading the permission triggers the listener below, so launch and foreground also reconcile.
   startListening({
-    matcher: isAnyOf(sessionStarted, appForegrounded),
+    matcher: isAnyOf(launchCompleted, appForegrounded),
     effect: (_action, { dispatch }) => dispatch(refreshNotificationPermission()),
   });
 

@@ -4,7 +4,7 @@ import {
   appBackgrounded,
   appForegrounded,
   connectivityChanged,
-  sessionStarted,
+  launchCompleted,
 } from '@/store/lifecycle/lifecycleActions';
 import { flushStorage } from '@/store/persistence/persistenceThunks';
 import { recordsEdited } from '@/store/records/recordChanges';
@@ -24,7 +24,7 @@ function syncPendingChanges(): AppThunk {
 
 export function registerSyncListeners(startListening: AppStartListening): void {
   startListening({
-    matcher: isAnyOf(sessionStarted, appForegrounded, connectivityChanged),
+    matcher: isAnyOf(launchCompleted, appForegrounded, connectivityChanged),
     effect: (_action, { dispatch }) => void dispatch(syncRecords()),
   });
 
