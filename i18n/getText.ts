@@ -13,7 +13,10 @@ type MessagePath<Catalog> = {
 
 export type TranslationKey = MessagePath<typeof englishCatalog>;
 
-const i18n = new I18n({ en: englishCatalog });
+const i18n = new I18n();
+
+// The constructor would make a deep copy of the whole catalog during launch.
+i18n.translations = { en: englishCatalog };
 
 // The default interpolation replaces one placeholder at a time, so it would also expand a
 // placeholder inside user text that it has already inserted.
