@@ -8,6 +8,7 @@ import { VStack } from '@/components/VStack';
 import { useToday } from '@/context/ClockContext';
 import { DAYS_PER_WEEK, getWeekStart } from '@/domain/time/days';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useAdjacentWeekPreload } from '@/hooks/planner/useAdjacentWeekPreload';
 import { useAgenda } from '@/hooks/planner/useAgenda';
 import { useDayLoads } from '@/hooks/planner/useDayLoads';
 import { useSelectedDay } from '@/hooks/planner/useSelectedDay';
@@ -35,6 +36,7 @@ export function PlannerHome({ header }: { header: ReactNode }): ReactElement {
   const { items, currentMinute, focusFilter } = useAgenda(day);
   const [isMeetingSheetOpen, setIsMeetingSheetOpen] = useState(false);
   const dayLoad = weekLoads.find((load) => load.day === day);
+  useAdjacentWeekPreload(day);
 
   const addTask = (): void => navigation.navigate('TaskEditor', { day });
   const editMeetingTime = (): void => setIsMeetingSheetOpen(true);

@@ -76,9 +76,10 @@ export function WeekStrip({
       </HStack>
       <SwipePager onPage={changeWeek}>
         <DayCellGroup accessibilityLabel={getText('planner.week.label')}>
-          {weekLoads.map(({ day, level, plannedMinutes, capacityMinutes }) => (
+          {weekLoads.map(({ day, level, plannedMinutes, capacityMinutes }, weekdayIndex) => (
             <DayCell
-              key={day}
+              // A change of week then updates the seven cells instead of remounting them.
+              key={weekdayIndex}
               day={day}
               level={level}
               utilizationRatio={plannedMinutes / capacityMinutes}

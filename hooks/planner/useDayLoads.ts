@@ -3,9 +3,8 @@ import { shallowEqual } from 'react-redux';
 
 import type { DayLoad } from '@/domain/planner/dayLoad';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { selectCalendarDay, selectIsCalendarReadable } from '@/store/planner/calendarSlice';
 import { loadCalendarWeek } from '@/store/planner/calendarThunks';
-import { selectDayLoads } from '@/store/planner/plannerSelectors';
+import { selectDayLoads, selectUnloadedCalendarDay } from '@/store/planner/plannerSelectors';
 
 /** Ticking a task recomputes the loads without changing a figure, and must not render them again. */
 function areLoadsEqual(left: DayLoad[], right: DayLoad[]): boolean {
@@ -18,14 +17,12 @@ function areLoadsEqual(left: DayLoad[], right: DayLoad[]): boolean {
 export function useDayLoads(firstDay: string, dayCount: number): DayLoad[] {
   const dispatch = useAppDispatch();
   const loads = useAppSelector((state) => selectDayLoads(state, firstDay, dayCount), areLoadsEqual);
-  const isCalendarReadable = useAppSelector(selectIsCalendarReadable);
-  const firstMissingDay = useAppSelector(
-    (state) => loads.find(({ day }) => !selectCalendarDay(state, day))?.day,
-  );
+  const days = loads.map(({ day }) => day);
+  const unloadedDay = useAppSelector((state) => selectUnloadedCalendarDay(state, days));
 
   useEffect(() => {
-    if (isCalendarReadable && firstMissingDay) void dispatch(loadCalendarWeek(firstMissingDay));
-  }, [dispatch, firstMissingDay, isCalendarReadable]);
+    if (unloadedDay) void dispatch(loadCalendarWeek(unloadedDay));
+  }, [dispatch, unloadedDay]);
 
   return loads;
 }

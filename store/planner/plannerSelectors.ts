@@ -9,7 +9,11 @@ import { selectProfile } from '@/store/profile/profileSelectors';
 import { selectRecordsInRange, selectRecordsOnDay } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
-import { selectCalendarDay, selectCalendarDaysByDate } from './calendarSlice';
+import {
+  selectCalendarDay,
+  selectCalendarDaysByDate,
+  selectIsCalendarReadable,
+} from './calendarSlice';
 import { selectCarryOverAnsweredOn } from './plannerSlice';
 
 const CARRY_OVER_DAY_COUNT = 30;
@@ -46,6 +50,12 @@ export const selectAgenda = createSelector(
   (tasks, calendarDay, profile): AgendaItem[] =>
     buildAgenda({ tasks, events: calendarDay?.events ?? [], focusHours: profile }),
 );
+
+/** Returns the first of `days` whose calendar events are readable but not loaded, or null. */
+export function selectUnloadedCalendarDay(state: RootState, days: string[]): string | null {
+  if (!selectIsCalendarReadable(state)) return null;
+  return days.find((day) => !selectCalendarDay(state, day)) ?? null;
+}
 
 /** Returns null when `day` uses the calendar's figure. */
 export function selectManualMeetingMinutes(state: RootState, day: string): number | null {

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { selectCalendarDay } from '@/store/planner/calendarSlice';
 import { buildTask, buildTimedEvent } from '@/tests/support/builders/planner';
 import { createTestServices } from '@/tests/support/createTestServices';
-import { navigateTo, renderApp } from '@/tests/support/renderApp';
+import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
 import { TEST_TODAY } from '@/tests/support/testDefaults';
 
 const task = buildTask({ title: 'Send the invoice' });
@@ -41,6 +42,14 @@ describe('the agenda', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Previous week' }));
 
     expect(await screen.findByText(event.title)).toBeOnTheScreen();
+  });
+
+  it("loads the previous week's events before the strip pages to it", async () => {
+    await renderWithEvents([
+      buildTimedEvent({ startAt: '2027-03-02T14:00Z', endAt: '2027-03-02T15:00Z' }),
+    ]);
+
+    expect(selectCalendarDay(getStore().getState(), '2027-03-02')?.busyMinutes).toBe(60);
   });
 
   it('moves to the new day at 04:00', async () => {
