@@ -1,5 +1,7 @@
 // The wording of a promotion case. The HTML and the plain-text renderer both print this model, so
 // names are replaced in one module.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getLevelLabel } from '@/content/career/ladders';
 import type { CareerPlan } from '@/domain/career/schemas';
 import type { ProtectedName } from '@/domain/privacy/protectedName';
@@ -11,6 +13,7 @@ import {
   type NumberedWin,
   type PromotionCase,
 } from '@/domain/promotion/promotionCase';
+import { getMonth } from '@/domain/time/days';
 import { formatDay } from '@/i18n/format';
 import { getText } from '@/i18n/getText';
 
@@ -108,15 +111,20 @@ function listExamples(
 ): CaseExample[] {
   const resultLabel = getText('promotion.document.result');
   const witnessLabel = getText('promotion.document.witness');
+  // Many wins share a month or a witness.
+  const formatMonth = weakMapMemoize((month: string) => formatDay(`${month}-01`, 'monthYear'));
+  const pseudonymizeWitness = weakMapMemoize((witness: string) =>
+    pseudonymizeText(witness, namesToReplace),
+  );
 
   return wins.map(({ number, win }) => ({
     number,
-    month: formatDay(win.date, 'monthYear'),
+    month: formatMonth(getMonth(win.date)),
     text: pseudonymizeText(win.text, namesToReplace),
     details: omitEmptyValues([
-      { label: resultLabel, value: win.result ?? '' },
-      { label: witnessLabel, value: win.witness ?? '' },
-    ]).map(({ label, value }) => ({ label, value: pseudonymizeText(value, namesToReplace) })),
+      { label: resultLabel, value: pseudonymizeText(win.result ?? '', namesToReplace) },
+      { label: witnessLabel, value: pseudonymizeWitness(win.witness ?? '') },
+    ]),
   }));
 }
 

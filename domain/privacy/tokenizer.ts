@@ -86,29 +86,33 @@ function classifySeparator(gap: string, previousKey: string, key: string): Separ
   return SOFT_SEPARATOR_PATTERN.test(gap) ? 'soft' : 'hard';
 }
 
-function getWordKeys(word: string): WordKeys {
-  const lowerCaseWord = CONJUNCTION_SYMBOLS.has(word) ? 'and' : word.toLowerCase();
-  if (!NON_ASCII_PATTERN.test(lowerCaseWord))
-    return { key: lowerCaseWord, digraphKey: lowerCaseWord };
-
+function buildFoldedKeys(lowerCaseWord: string): WordKeys {
   const key = foldWord(lowerCaseWord);
   const digraphWord = expandDigraphs(lowerCaseWord);
   return { key, digraphKey: digraphWord === lowerCaseWord ? key : foldWord(digraphWord) };
 }
 
+function getWordKeys(word: string, foldedKeysByWord: Map<string, WordKeys>): WordKeys {
+  const lowerCaseWord = CONJUNCTION_SYMBOLS.has(word) ? 'and' : word.toLowerCase();
+  if (!NON_ASCII_PATTERN.test(lowerCaseWord))
+    return { key: lowerCaseWord, digraphKey: lowerCaseWord };
+
+  const keys = foldedKeysByWord.get(lowerCaseWord) ?? buildFoldedKeys(lowerCaseWord);
+  foldedKeysByWord.set(lowerCaseWord, keys);
+  return keys;
+}
+
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   // Prose repeats most of its words, and folding is the slowest step.
-  const keysByWord = new Map<string, WordKeys>();
+  const foldedKeysByWord = new Map<string, WordKeys>();
   let previousToken: Token | undefined;
 
   // `matchAll` would copy the pattern on every call, which costs more than scanning a short text.
   TOKEN_PATTERN.lastIndex = 0;
   for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
     const { 0: word, index: start } = match;
-    const keys = keysByWord.get(word) ?? getWordKeys(word);
-    keysByWord.set(word, keys);
-    const { key, digraphKey } = keys;
+    const { key, digraphKey } = getWordKeys(word, foldedKeysByWord);
     const separator = previousToken
       ? classifySeparator(text.slice(previousToken.end, start), previousToken.key, key)
       : 'hard';
