@@ -9,19 +9,21 @@ import { VStack } from '@/components/VStack';
 import { NoteList } from '@/components/tools/NoteList';
 import { type NoteFilter, searchNoteCards } from '@/domain/tools/notes';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useNoteCards } from '@/hooks/tools/useNoteCards';
 import { getText } from '@/i18n/getText';
-import { selectNoteCards } from '@/store/tools/noteSelectors';
 
 const NOTE_FILTERS: readonly NoteFilter[] = ['all', 'win', 'diary', 'step'];
 
 export function NotesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const allCards = useAppSelector(selectNoteCards);
+  const { cards: allCards, isPartial } = useNoteCards();
   const [filter, setFilter] = useState<NoteFilter>('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const cards = searchNoteCards(allCards, filter, deferredQuery);
+  const countText = isPartial
+    ? getText('common.loading')
+    : getText('tools.notes.count', { count: cards.length });
 
   function clearFilters(): void {
     setFilter('all');
@@ -85,9 +87,7 @@ export function NotesScreen(): ReactElement {
   return (
     <Screen
       title={getText('tools.notes.title')}
-      subtitle={
-        allCards.length > 0 ? getText('tools.notes.count', { count: cards.length }) : undefined
-      }
+      subtitle={allCards.length > 0 ? countText : undefined}
       leading="back"
       header={allCards.length > 0 && header}
       isScrollable={false}

@@ -13,7 +13,7 @@ import { formatRelativeDay } from '@/i18n/format';
 import { spacing } from '@/theme/spacing';
 
 /** About one screenful, so that the first render stays short. */
-const INITIAL_CARD_COUNT = 6;
+const INITIAL_CARD_COUNT = 4;
 
 interface NoteListProps {
   /** Ordered by day. */

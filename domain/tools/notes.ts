@@ -39,11 +39,14 @@ export function buildNoteCards(
       day: record.scheduledDay ?? record.date,
     })),
   ];
-  return cards.sort(
-    (left, right) =>
-      compareStrings(right.day, left.day) ||
-      compareStrings(right.record.createdAt, left.record.createdAt),
-  );
+  // The three lists arrive oldest first, so an ascending sort only has to merge them.
+  return cards
+    .sort(
+      (left, right) =>
+        compareStrings(left.day, right.day) ||
+        compareStrings(left.record.createdAt, right.record.createdAt),
+    )
+    .reverse();
 }
 
 function listSearchableFields({ kind, record }: NoteCard): (string | null)[] {

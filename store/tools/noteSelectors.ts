@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { buildNoteCards } from '@/domain/tools/notes';
-import { selectRecords } from '@/store/records/recordSelectors';
+import { selectRecords, selectRecordsInRange } from '@/store/records/recordSelectors';
 import type { RootState } from '@/store/types';
 
 /** Newest first. */
@@ -10,6 +10,19 @@ export const selectNoteCards = createSelector(
     (state: RootState) => selectRecords(state, 'wins'),
     (state: RootState) => selectRecords(state, 'diaryEntries'),
     (state: RootState) => selectRecords(state, 'coachSteps'),
+  ],
+  buildNoteCards,
+);
+
+/** Newest first. */
+export const selectNoteCardsInRange = createSelector(
+  [
+    (state: RootState, firstDay: string, lastDay: string) =>
+      selectRecordsInRange(state, 'wins', firstDay, lastDay),
+    (state: RootState, firstDay: string, lastDay: string) =>
+      selectRecordsInRange(state, 'diaryEntries', firstDay, lastDay),
+    (state: RootState, firstDay: string, lastDay: string) =>
+      selectRecordsInRange(state, 'coachSteps', firstDay, lastDay),
   ],
   buildNoteCards,
 );

@@ -4,6 +4,7 @@ import { selectRecords } from '@/store/records/recordSelectors';
 import { buildCoachStep } from '@/tests/support/builders/coach';
 import { buildWin } from '@/tests/support/builders/tools';
 import { getStore, navigateTo, renderApp } from '@/tests/support/renderApp';
+import { TEST_TODAY } from '@/tests/support/testDefaults';
 
 function listWins() {
   return selectRecords(getStore().getState(), 'wins');
@@ -83,4 +84,16 @@ describe('Notes', () => {
     expect(screen.getByText('Ask for the criteria')).toBeOnTheScreen();
     expect(screen.queryByText('Closed the Société deal')).toBeNull();
   });
+});
+
+it('lists old notes as well as recent ones', async () => {
+  const wins = [
+    buildWin({ id: 'old-win', date: '2025-01-15', text: 'Won the first pitch' }),
+    buildWin({ id: 'recent-win', date: TEST_TODAY }),
+  ];
+  await renderApp({ records: { wins } });
+
+  await navigateTo('Notes');
+
+  expect(screen.getByText('Won the first pitch')).toBeOnTheScreen();
 });
