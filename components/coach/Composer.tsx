@@ -32,7 +32,7 @@ export function Composer(): ReactElement {
       {isBlank && !isAwaitingReply && (
         <Openers onSelect={(text) => runAfterDecision(() => dispatch(sendMessage(text)))} />
       )}
-      {!isAiDeclined && <ReplacementPreview text={draft} />}
+      {!isBlank && !isAiDeclined && <ReplacementPreview text={draft} />}
       <TextField
         label={getText('coach.composer.label')}
         isLabelHidden

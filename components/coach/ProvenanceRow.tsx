@@ -45,12 +45,13 @@ export function ProvenanceRow({ record }: ProvenanceRowProps): ReactElement {
           />
         </View>
       )}
-      <ReportSheet
-        reportedRecordId={id}
-        text={`${text}\n${rationale}`}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {isSheetOpen && (
+        <ReportSheet
+          reportedRecordId={id}
+          text={`${text}\n${rationale}`}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </HStack>
   );
 }

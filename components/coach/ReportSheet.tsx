@@ -12,16 +12,10 @@ import { reportReply } from '@/store/coach/chatThunks';
 interface ReportSheetProps {
   reportedRecordId: string;
   text: string;
-  isOpen: boolean;
   onClose: () => void;
 }
 
-export function ReportSheet({
-  reportedRecordId,
-  text,
-  isOpen,
-  onClose,
-}: ReportSheetProps): ReactElement {
+export function ReportSheet({ reportedRecordId, text, onClose }: ReportSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const [reason, setReason] = useState<ReplyReport['reason'] | null>(null);
@@ -39,7 +33,7 @@ export function ReportSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       title={getText('coach.report.title')}
       description={getText('coach.report.description')}
       onClose={onClose}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
+import { DeferredContent } from '@/components/DeferredContent';
 import { FormTextField } from '@/components/FormTextField';
 import { PickerField } from '@/components/PickerField';
 import { ClientPicker } from '@/components/privacy/ClientPicker';
@@ -73,26 +74,28 @@ export function TaskFormFields({
           />
         )}
       />
-      <Controller
-        control={control}
-        name="deepWork"
-        render={({ field }) => (
-          <RowGroup>
-            <SwitchRow
-              icon="flash-outline"
-              title={getText('planner.agenda.deepWork')}
-              subtitle={getText('planner.editor.deepWorkDescription')}
-              isOn={field.value}
-              onChange={field.onChange}
-            />
-          </RowGroup>
-        )}
-      />
-      <Controller
-        control={control}
-        name="clientId"
-        render={({ field }) => <ClientPicker clientId={field.value} onChange={field.onChange} />}
-      />
+      <DeferredContent>
+        <Controller
+          control={control}
+          name="deepWork"
+          render={({ field }) => (
+            <RowGroup>
+              <SwitchRow
+                icon="flash-outline"
+                title={getText('planner.agenda.deepWork')}
+                subtitle={getText('planner.editor.deepWorkDescription')}
+                isOn={field.value}
+                onChange={field.onChange}
+              />
+            </RowGroup>
+          )}
+        />
+        <Controller
+          control={control}
+          name="clientId"
+          render={({ field }) => <ClientPicker clientId={field.value} onChange={field.onChange} />}
+        />
+      </DeferredContent>
     </>
   );
 }
