@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { DeferredContent } from '@/components/DeferredContent';
 import { HStack } from '@/components/HStack';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
@@ -63,7 +64,9 @@ export function CaseExportScreen(): ReactElement {
         multiline
         onChangeText={caseExport.setStatement}
       />
-      <CaseContentSwitches options={options} onChange={updateOptions} />
+      <DeferredContent>
+        <CaseContentSwitches options={options} onChange={updateOptions} />
+      </DeferredContent>
     </Screen>
   );
 }
