@@ -5,9 +5,16 @@ import { FieldError } from '@/components/FieldError';
 import type { IconName } from '@/components/Icon';
 import { VStack } from '@/components/VStack';
 
+export interface ChoiceOption<Value> {
+  value: Value;
+  title: string;
+  description?: string;
+  icon?: IconName;
+}
+
 interface ChoiceGroupProps<Value> {
   accessibilityLabel: string;
-  options: readonly { value: Value; title: string; description?: string; icon?: IconName }[];
+  options: readonly ChoiceOption<Value>[];
   value: NoInfer<Value> | null;
   /** Not called for a press on the selected card. */
   onChange: (value: Value) => void;

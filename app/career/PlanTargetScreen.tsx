@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
+import { buildLevelOption } from '@/components/career/buildLevelOption';
 import { ChoiceGroup } from '@/components/ChoiceGroup';
 import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
@@ -66,11 +67,7 @@ export function PlanTargetScreen(): ReactElement {
         <Field label={getText('career.target.nextTarget')}>
           <ChoiceGroup
             accessibilityLabel={getText('career.target.nextTarget')}
-            options={targetLevels.map(({ id, label, hint }) => ({
-              value: id,
-              title: label,
-              description: hint,
-            }))}
+            options={targetLevels.map(buildLevelOption)}
             value={levels.targetLevel}
             onChange={(levelId) => setLevels({ ...levels, targetLevel: levelId })}
           />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { buildLevelOption } from '@/components/career/buildLevelOption';
 import { ChoiceGroup } from '@/components/ChoiceGroup';
 import { getTargetLevels } from '@/content/career/ladders';
 import type { ProfileForm } from '@/hooks/onboarding/profileForm';
@@ -18,11 +19,7 @@ export function TargetLevelField({ form }: { form: ProfileForm }): ReactElement 
   return (
     <ChoiceGroup
       accessibilityLabel={getText('onboarding.targetLevel.title')}
-      options={levels.map(({ id, label, hint }) => ({
-        value: id,
-        title: label,
-        description: hint,
-      }))}
+      options={levels.map(buildLevelOption)}
       value={value}
       error={error}
       onChange={setValue}
